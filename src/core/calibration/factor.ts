@@ -1,0 +1,2 @@
+export const MIN_CALIBRATION_FACTOR = 0.9;
+export const MAX_CALIBRATION_FACTOR = 1.1;

@@ -1,0 +1,27 @@
+export const KEY_COMMANDS = [
+  'resetPartial',
+  'increasePartial',
+  'decreasePartial',
+  'nextNote',
+  'previousNote',
+  'addWaypoint',
+  'toggleStopwatch',
+] as const;
+export type KeyCommand = (typeof KEY_COMMANDS)[number];
+
+/** The key assigned to each command, as `KeyPress.key`. */
+export type KeyBindings = Record<KeyCommand, string | null>;
+
+export const DEFAULT_KEY_BINDINGS: KeyBindings = {
+  resetPartial: 'Enter',
+  increasePartial: 'ArrowUp',
+  decreasePartial: 'ArrowDown',
+  nextNote: 'ArrowRight',
+  previousNote: 'ArrowLeft',
+  addWaypoint: 'KeyW',
+  toggleStopwatch: 'KeyS',
+};
+
+export function findKeyCommand(bindings: KeyBindings, key: string): KeyCommand | undefined {
+  return KEY_COMMANDS.find((command) => bindings[command] === key);
+}
