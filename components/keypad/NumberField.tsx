@@ -1,0 +1,56 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useColors } from '../../src/hooks/useColors';
+import { radius, spacing } from '../../src/theme';
+import { FitText } from '../ui/FitText';
+
+interface NumberFieldProps {
+  text: string;
+  suffix?: string;
+  hasError?: boolean;
+  /** Shown at the left of the value. */
+  children?: ReactNode;
+}
+
+/** The value that the keypad beside it edits. */
+export function NumberField({ text, suffix, hasError, children }: NumberFieldProps): ReactElement {
+  const colors = useColors();
+  return (
+    <View
+      aria-live="polite"
+      style={[
+        styles.field,
+        {
+          backgroundColor: colors.background,
+          borderColor: hasError ? colors.danger : colors.accent,
+        },
+      ]}
+    >
+      {children}
+      <FitText
+        testID="number-field"
+        align="right"
+        text={text}
+        suffix={suffix}
+        suffixFontSize={18}
+        maxFontSize={54}
+        style={styles.value}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    flexShrink: 1,
+    height: 76,
+    minHeight: 52,
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    borderWidth: 2,
+    borderRadius: radius.card,
+  },
+  value: { flex: 1 },
+});
