@@ -1,0 +1,3 @@
+export function BackgroundAccessDialog(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function BackgroundAccessRow(): null {
+  return null;
+}

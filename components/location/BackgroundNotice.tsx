@@ -1,0 +1,6 @@
+import type { ReactElement } from 'react';
+import { Notice } from '../ui/Notice';
+
+export function BackgroundNotice(): ReactElement {
+  return <Notice tone="warning" title="" />;
+}

@@ -1,0 +1,3 @@
+export function StageRunList({ tripId }: { tripId: string }): null {
+  return null;
+}
