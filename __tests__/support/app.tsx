@@ -1,0 +1,69 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { App } from '../../app/App';
+import type { Services } from '../../src/services/createServices';
+import { createDevice, type Device, type DeviceOptions } from './device';
+
+function wrapInAct<Arguments extends unknown[]>(action: (...args: Arguments) => Promise<void>) {
+  return (...args: Arguments) => act(() => action(...args));
+}
+
+/** Lets promises and zero-length timeouts run. */
+export async function settle() {
+  await act(() => jest.advanceTimersByTimeAsync(0));
+}
+
+/** Renders the whole app on an existing device. */
+export async function launchAppOn(device: Device) {
+  async function launch() {
+    const services = await device.launchServices();
+    render(<App services={services} />);
+    await settle();
+    return services;
+  }
+
+  const app = {
+    ...device,
+    services: (await launch()) as Services,
+    wait: wrapInAct(device.wait),
+    emitFix: wrapInAct(device.emitFix),
+    cruise: wrapInAct(device.cruise),
+    park: wrapInAct(device.park),
+    drive: wrapInAct(device.drive),
+    driveWithoutSignal: wrapInAct(device.driveWithoutSignal),
+
+    /** Ends the process with no chance to save, and launches the app again. */
+    async restart() {
+      screen.unmount();
+      app.services.dispose();
+      jest.clearAllTimers();
+      app.services = await launch();
+    },
+  };
+  return app;
+}
+
+export async function launchApp(options?: DeviceOptions) {
+  return launchAppOn(await createDevice(options));
+}
+
+export type RunningApp = Awaited<ReturnType<typeof launchApp>>;
+
+/** The control with this accessibility label. In an open dialog, the dialog's own comes first. */
+export function getControl(label: string | RegExp) {
+  return screen.getAllByLabelText(label).at(-1)!;
+}
+
+export async function press(label: string | RegExp) {
+  fireEvent.press(getControl(label));
+  await settle();
+}
+
+export async function typeOnKeypad(text: string) {
+  for (const key of text) fireEvent.press(screen.getAllByTestId(`key-${key}`).at(-1)!);
+  await settle();
+}
+
+export async function openScreen(menuLabel: string) {
+  await press('Menu');
+  await press(menuLabel);
+}

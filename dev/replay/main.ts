@@ -1,0 +1,32 @@
+import { parseArgs } from 'node:util';
+import { replayTrack, type ReplayOptions } from './replayTrack';
+import { readTrackFile } from './trackFile';
+
+const USAGE = 'Usage: npm run --silent replay -- [--sample-interval-ms N] TRACK.json...';
+
+function parseSampleInterval(text: string | undefined): number | undefined {
+  if (text === undefined) return undefined;
+  if (!/^[1-9]\d*$/.test(text)) {
+    throw new Error(`--sample-interval-ms must be a positive integer, got "${text}"`);
+  }
+  return Number(text);
+}
+
+async function runReplay(): Promise<void> {
+  const { values, positionals: trackPaths } = parseArgs({
+    allowPositionals: true,
+    options: { 'sample-interval-ms': { type: 'string' } },
+  });
+  if (trackPaths.length === 0) throw new Error(USAGE);
+  const options: ReplayOptions = {
+    sampleIntervalMs: parseSampleInterval(values['sample-interval-ms']),
+  };
+  for (const path of trackPaths) {
+    console.log(JSON.stringify(await replayTrack(readTrackFile(path), options)));
+  }
+}
+
+runReplay().catch((error: unknown) => {
+  console.error(error instanceof Error ? error.message : error);
+  process.exitCode = 1;
+});

@@ -1,0 +1,3 @@
+import type { Services } from '../../src/services/createServices';
+
+export async function addSampleStage(services: Services): Promise<void> {}
