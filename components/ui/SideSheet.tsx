@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, spacing } from '../../src/theme';
 import { Card } from './Card';
 import { Overlay } from './Overlay';
@@ -14,7 +14,7 @@ interface SideSheetProps {
 }
 
 export function SideSheet({ side, width, onDismiss, children }: SideSheetProps): ReactElement {
-  const frame = useSafeAreaFrame();
+  const window = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const isLeft = side === 'left';
   return (
@@ -29,8 +29,8 @@ export function SideSheet({ side, width, onDismiss, children }: SideSheetProps):
           styles.sheet,
           styles[side],
           {
-            width: Math.min(width + insets[side], frame.width),
-            height: frame.height,
+            width: Math.min(width + insets[side], window.width),
+            height: window.height,
             paddingTop: spacing.md + insets.top,
             paddingBottom: spacing.md + insets.bottom,
             paddingLeft: spacing.md + (isLeft ? insets.left : 0),
