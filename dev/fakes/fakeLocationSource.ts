@@ -48,6 +48,7 @@ export function createFakeLocationSource(
     prompts,
     getPermission: async () => settings.permission,
     async requestPermission() {
+      if (settings.permission === 'blocked') return 'blocked';
       prompts.push('permission');
       settings.permission = settings.permissionAnswer;
       return settings.permission;

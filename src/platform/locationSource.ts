@@ -27,10 +27,14 @@ export interface LocationSource {
   openAppSettings(): Promise<void>;
   openLocationSettings(): Promise<void>;
 
-  /** Starts the foreground watcher. */
-  subscribe(listener: (fix: Fix) => void): Promise<Unsubscribe>;
-  /** The task stays alive until the listener's promise settles. */
+  /** Starts the foreground watcher. It delivers nothing more after it has called `onError`. */
+  subscribe(listener: (fix: Fix) => void, onError?: (error: Error) => void): Promise<Unsubscribe>;
+  /**
+   * The task stays alive until the listener's promise settles. `fixes` is empty when the task ran
+   * with an error and no data.
+   */
   setBackgroundListener(listener: (fixes: Fix[]) => Promise<void>): void;
+  /** Restarts the task if it is running. Android rejects the call unless the app is active. */
   startBackgroundUpdates(notification: RecordingNotification): Promise<void>;
   /** Does nothing if the task is not running. */
   stopBackgroundUpdates(): Promise<void>;

@@ -24,8 +24,10 @@ export type LocationProblem = Exclude<LocationPermission, 'granted'> | 'disabled
 
 /** Why no usable fix can arrive, or null if nothing prevents it. */
 export function getLocationProblem(state: LocationState): LocationProblem | null {
-  if (state.permission !== 'granted') return state.permission;
-  return state.isLocationEnabled ? null : 'disabled';
+  if (state.permission === 'undetermined') return 'undetermined';
+  // iOS reports every permission as denied while location is switched off for the device.
+  if (!state.isLocationEnabled) return 'disabled';
+  return state.permission === 'granted' ? null : state.permission;
 }
 
 export function canRecordInBackground(state: LocationState): boolean {

@@ -1,7 +1,10 @@
 import { lockAsync, OrientationLock } from 'expo-screen-orientation';
 import { preventAutoHideAsync } from 'expo-splash-screen';
+import { AppState } from 'react-native';
 
-/** Call before the first render. The app config alone gives Android one landscape direction. */
+/** Call before the first render. */
 export async function prepareDisplay(): Promise<void> {
-  await Promise.all([preventAutoHideAsync(), lockAsync(OrientationLock.LANDSCAPE)]);
+  await preventAutoHideAsync();
+  // A launch for the background task has no window to lock. The manifest covers a later window.
+  if (AppState.currentState !== 'background') await lockAsync(OrientationLock.LANDSCAPE);
 }
