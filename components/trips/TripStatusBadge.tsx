@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { TripSummary } from '../../src/core/trip/summary';
+import { isTripOpen } from '../../src/core/trip/trip';
+import { useAppStore } from '../../src/hooks/useAppStore';
+import { spacing, type ColorName } from '../../src/theme';
+import { AppText } from '../ui/AppText';
+import { Icon, type IconName } from '../ui/Icon';
+
+type BadgeStatus = 'recording' | 'paused' | 'unsaved';
+
+const APPEARANCES: Record<BadgeStatus, { icon: IconName; color: ColorName }> = {
+  recording: { icon: 'ellipse', color: 'success' },
+  paused: { icon: 'pause', color: 'warning' },
+  unsaved: { icon: 'alert-circle', color: 'danger' },
+};
+
+/** Renders nothing for a trip that is stored as finished. */
+export function TripStatusBadge({ trip }: { trip: TripSummary }): ReactElement | null {
+  const { t } = useTranslation();
+  const status = useAppStore('session', ({ trip: openTrip }): BadgeStatus => {
+    if (openTrip.id !== trip.id) return 'unsaved';
+    return openTrip.status === 'recording' ? 'recording' : 'paused';
+  });
+  if (!isTripOpen(trip)) return null;
+  const { icon, color } = APPEARANCES[status];
+  return (
+    <View style={styles.badge}>
+      <Icon name={icon} size={11} color={color} />
+      <AppText variant="caption" color={color}>
+        {status === 'unsaved' ? t('trips.unsaved.status') : t(`common.status.${status}`)}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+});
