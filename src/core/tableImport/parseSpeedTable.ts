@@ -1,0 +1,55 @@
+import { STAGE_LIMITS, type StageRow } from '../regularity/stage';
+import type { DistanceUnit } from '../units';
+import { createCellReader } from './cellReader';
+import { readHeaderColumns } from './columns';
+import { TableError, type ImportError } from './importError';
+import { inferColumns } from './inferColumns';
+import { splitRecords } from './records';
+import { readStageRows } from './stageRows';
+import { checkCellCounts, findTableParts } from './tableParts';
+
+export const MAX_TABLE_SIZE_BYTES = 1_000_000;
+
+export interface ParsedTable {
+  /** Valid for `createSpeedTable`. */
+  rows: readonly StageRow[];
+  unit: DistanceUnit;
+  /** True if the table names no unit, so that `unit` is the default. */
+  isUnitAssumed: boolean;
+  /** True if the values, and not a header, decided what a column means. */
+  hasInferredColumns: boolean;
+}
+
+export type ParseResult =
+  ({ status: 'parsed' } & ParsedTable) | { status: 'failed'; error: ImportError };
+
+function readTable(text: string, defaultUnit: DistanceUnit): ParsedTable {
+  if (text.length > MAX_TABLE_SIZE_BYTES) throw new TableError('tooLarge');
+  // A workbook, a PDF or UTF-16 text.
+  if (text.includes('\0') || text.startsWith('%PDF')) throw new TableError('notText');
+
+  const { records, delimiter } = splitRecords(text);
+  const parts = findTableParts(records);
+  const { header, body } = parts;
+  if (body.length > STAGE_LIMITS.maxRowCount) throw new TableError('tooManyRows');
+  checkCellCounts(parts, delimiter);
+
+  const columns = header ? readHeaderColumns(header, body) : inferColumns(body);
+  const reader = createCellReader(parts, columns);
+  return {
+    rows: readStageRows(body, columns, reader),
+    unit: reader.unit ?? defaultUnit,
+    isUnitAssumed: reader.unit === null,
+    hasInferredColumns: columns.isInferred,
+  };
+}
+
+/** Reads CSV or pasted text. `defaultUnit` applies if the table names no unit. */
+export function parseSpeedTable(text: string, defaultUnit: DistanceUnit): ParseResult {
+  try {
+    return { status: 'parsed', ...readTable(text, defaultUnit) };
+  } catch (error) {
+    if (error instanceof TableError) return { status: 'failed', error: error.details };
+    throw error;
+  }
+}

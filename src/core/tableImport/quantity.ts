@@ -1,0 +1,93 @@
+import { createWordMatcher, splitWords } from './words';
+
+const UNIT_MATCHERS = [
+  ['km/h', createWordMatcher('km/h km/hr km/hour kmh kph kmph')],
+  ['mph', createWordMatcher('mph mi/h mi/hr mi/hour')],
+  [
+    'km',
+    createWordMatcher(`km kms kilometer kilometers kilometre kilometres kilometros quilometros
+      chilometri`),
+  ],
+  ['mi', createWordMatcher('mi mile miles mls mileage milhas miglia millas milles meilen')],
+  ['m', createWordMatcher('m mt meter meters metre metres metros metri')],
+  ['s', createWordMatcher('s sec secs seconds seg segundos secondi secondes sek sekunden')],
+  ['min', createWordMatcher('min mins minutes minutos minuti minuten')],
+  ['unsupported', createWordMatcher('m/s mps m/h ft feet yd yds yards kn kt knots hm nm h ms')],
+] as const;
+
+export type CellUnit = (typeof UNIT_MATCHERS)[number][0];
+
+/** A number whose decimal mark has not been decided yet. */
+export interface Quantity {
+  /** An optional minus sign, digits, points and commas. */
+  numberText: string;
+  unit: CellUnit | null;
+}
+
+const QUANTITY_PATTERN = /^([^\d.,+-]*)([+-]?(?:\d[\d.,' ]*\d|\d|[.,]\d+))([^\d.,][^\d]*)?$/;
+const SPACED_GROUPS = /^-?\d{1,3}(?:[ ']\d{3})+(?:[.,]\d+)?$/;
+const PLAIN_NUMBER = /^-?\d*[.,]?\d+$/;
+const GROUPED_DECIMAL = /^-?\d{1,3}(?:(?:\.\d{3})+,|(?:,\d{3})+\.)\d+$/;
+/** Either a decimal with three places or a whole number with a thousands separator. */
+const THREE_DIGIT_FRACTION = /^-?[1-9]\d{0,2}([.,])\d{3}$/;
+
+export function findUnit(word: string): CellUnit | null {
+  return UNIT_MATCHERS.find(([, isMatch]) => isMatch(word))?.[0] ?? null;
+}
+
+export function isSpeedUnit(unit: CellUnit | null): boolean {
+  return unit === 'km/h' || unit === 'mph';
+}
+
+/** The unit if `text` holds nothing else, as in `(km)`. */
+export function parseUnit(text: string): CellUnit | null {
+  const [word, ...otherWords] = splitWords(text);
+  return word && otherWords.length === 0 && !/\d/.test(text) ? findUnit(word) : null;
+}
+
+/** Reads `5,25`, `5.25 km` or `km 5.25`. Returns null for anything else. */
+export function parseQuantity(cellText: string): Quantity | null {
+  const match = QUANTITY_PATTERN.exec(cellText);
+  if (!match) return null;
+  const [, prefix = '', signedText = '', suffix = ''] = match;
+  const unitText = `${prefix} ${suffix}`.trim();
+  const unit = unitText === '' ? null : parseUnit(unitText);
+  if (unitText !== '' && unit === null) return null;
+
+  let numberText = signedText.replace('+', '');
+  if (SPACED_GROUPS.test(numberText)) numberText = numberText.replace(/[ ']/g, '');
+  if (GROUPED_DECIMAL.test(numberText)) numberText = numberText.replace(/[.,](?=.*[.,])/g, '');
+  return PLAIN_NUMBER.test(numberText) ? { numberText, unit } : null;
+}
+
+export function isQuantity(cellText: string): boolean {
+  return parseQuantity(cellText) !== null;
+}
+
+/** The marks that `cellTexts` use in numbers where they can only be decimal marks. */
+export function findDecimalMarks(cellTexts: readonly string[]): Set<string> {
+  return new Set(
+    cellTexts.flatMap((cellText) => {
+      const numberText = parseQuantity(cellText)?.numberText ?? '';
+      return THREE_DIGIT_FRACTION.test(numberText) ? [] : (numberText.match(/[.,]/g) ?? []);
+    }),
+  );
+}
+
+export function parseDecimal(numberText: string): number {
+  return Number(numberText.replace(',', '.'));
+}
+
+/**
+ * Road books give kilometres and miles to three decimals and metres to none, so `1.234` is a
+ * decimal unless it is in metres. Returns null if the table's `decimalMarks` contradict that.
+ */
+export function resolveNumber(
+  { numberText, unit }: Quantity,
+  decimalMarks: ReadonlySet<string>,
+): number | null {
+  const mark = THREE_DIGIT_FRACTION.exec(numberText)?.[1];
+  if (!mark) return parseDecimal(numberText);
+  if (unit === 'm') return decimalMarks.has(mark) ? null : Number(numberText.replace(mark, ''));
+  return decimalMarks.size === 0 || decimalMarks.has(mark) ? parseDecimal(numberText) : null;
+}

@@ -1,0 +1,91 @@
+import Papa from 'papaparse';
+import { TableError } from './importError';
+import { isQuantity, parseUnit } from './quantity';
+
+/** A row of the text that has at least one non-empty cell. */
+export interface TableRecord {
+  rowNumber: number;
+  cells: readonly string[];
+}
+
+/** In order of preference. The comma is last because it is also a decimal mark. */
+const DELIMITERS = ['\t', ';', '|', ' ', ','];
+const SAMPLE_LINE_COUNT = 100;
+const SEPARATOR_DECLARATION = /^"?sep=(.)"?[ ,;\t]*$/im;
+
+function normalizeText(text: string): string {
+  return text
+    .replace(/\r\n?/g, '\n')
+    .replace(/[\u200b-\u200f\u2060\ufeff]/g, '')
+    .replace(/[\u00a0\u2009\u202f]/g, ' ')
+    .replace(/[−–—]/g, '-');
+}
+
+/** Removes padding and a spreadsheet's text markers. A dash stands for an empty cell. */
+function cleanCell(cellText: string): string {
+  return cellText
+    .replace(/\s+/g, ' ')
+    .trim()
+    .replace(/^=?"(.*)"$|^'(.*?)'?$/, '$1$2')
+    .replace(/^-+$/, '')
+    .trim();
+}
+
+function countQuantities(cells: readonly string[]): number {
+  return cells.filter(isQuantity).length;
+}
+
+/** A unit stays with the word or number before it, and a title such as "Stage 3" stays whole. */
+function splitAtSpaces(line: string): string[] {
+  const cells: string[] = [];
+  for (const token of line.trim().split(/\s+/)) {
+    const previousCell = cells.at(-1);
+    const isUnitOfPrevious =
+      previousCell && !previousCell.includes(' ') && !parseUnit(previousCell) && parseUnit(token);
+    if (isUnitOfPrevious) cells[cells.length - 1] = `${previousCell} ${token}`;
+    else cells.push(token);
+  }
+  const isTitle = /^[^\d\s]{2}/.test(line.trim()) && countQuantities(cells) === 1;
+  return (isTitle ? [line] : cells).map(cleanCell);
+}
+
+function splitRows(text: string, delimiter: string): { rows: string[][]; errorRowIndex?: number } {
+  if (delimiter === ' ') return { rows: text.split('\n').map(splitAtSpaces) };
+  const { data, errors } = Papa.parse<string[]>(text, { delimiter, newline: '\n' });
+  return { rows: data.map((cells) => cells.map(cleanCell)), errorRowIndex: errors[0]?.row };
+}
+
+/** Picks the delimiter that gives the most rows of two or more numbers. */
+function detectDelimiter(text: string): string {
+  const sample = text
+    .split('\n')
+    .filter((line) => /\d/.test(line))
+    .slice(0, SAMPLE_LINE_COUNT)
+    .join('\n');
+  const candidates = DELIMITERS.filter((delimiter) => sample.includes(delimiter));
+  const scores = candidates.map(
+    (delimiter) =>
+      splitRows(sample, delimiter).rows.filter((cells) => countQuantities(cells) >= 2).length,
+  );
+  return candidates[scores.indexOf(Math.max(...scores))] ?? ',';
+}
+
+export function splitRecords(rawText: string): { records: TableRecord[]; delimiter: string } {
+  const normalizedText = normalizeText(rawText);
+  const text = normalizedText.replace(SEPARATOR_DECLARATION, '');
+  const delimiter = SEPARATOR_DECLARATION.exec(normalizedText)?.[1] ?? detectDelimiter(text);
+  const { rows, errorRowIndex } = splitRows(text, delimiter);
+  if (errorRowIndex !== undefined) throw new TableError('unbalancedQuote', errorRowIndex + 1);
+  const records = rows
+    .map((cells, rowIndex) => ({ rowNumber: rowIndex + 1, cells }))
+    .filter(({ cells }) => cells.some((cell) => cell !== ''));
+  return { records, delimiter };
+}
+
+export function getCell(record: TableRecord, columnIndex: number): string {
+  return record.cells[columnIndex] ?? '';
+}
+
+export function getFilledCells(record: TableRecord): string[] {
+  return record.cells.filter((cell) => cell !== '');
+}
