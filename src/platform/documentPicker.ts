@@ -1,6 +1,7 @@
 export interface PickedDocument {
   name: string;
   sizeBytes: number;
+  /** Decodes UTF-8. An invalid byte becomes U+FFFD. */
   readText(): Promise<string>;
 }
 
