@@ -1,6 +1,16 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SectionColumns } from '../components/settings/SectionColumns';
+import { SectionTabs } from '../components/settings/SectionTabs';
 import { Screen } from '../components/ui/Screen';
+import { useSafeWindow } from '../src/hooks/useSafeWindow';
 
 export function SettingsScreen(): ReactElement {
-  return <Screen title="Settings">{null}</Screen>;
+  const { t } = useTranslation();
+  const { isLarge } = useSafeWindow();
+  return (
+    <Screen title={t('common.screen.settings')}>
+      {isLarge ? <SectionColumns /> : <SectionTabs />}
+    </Screen>
+  );
 }

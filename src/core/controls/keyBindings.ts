@@ -25,3 +25,13 @@ export const DEFAULT_KEY_BINDINGS: KeyBindings = {
 export function findKeyCommand(bindings: KeyBindings, key: string): KeyCommand | undefined {
   return KEY_COMMANDS.find((command) => bindings[command] === key);
 }
+
+/** A key has one command, so any command that had `key` loses it. */
+export function assignKey(
+  bindings: KeyBindings,
+  command: KeyCommand,
+  key: string | null,
+): KeyBindings {
+  const previousCommand = key === null ? undefined : findKeyCommand(bindings, key);
+  return { ...bindings, ...(previousCommand && { [previousCommand]: null }), [command]: key };
+}

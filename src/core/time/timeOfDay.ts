@@ -34,3 +34,9 @@ export function findNearestOccurrenceMs(time: TimeOfDay, nowMs: number): number 
 export function getNextFullMinuteMs(nowMs: number): number {
   return (Math.floor(nowMs / MINUTE_MS) + 1) * MINUTE_MS;
 }
+
+/** The offset, to 0.1 s, at which the rally clock shows its nearest full minute at `nowMs`. */
+export function synchronizeOffsetMs(offsetMs: number, nowMs: number): number {
+  const fullMinuteMs = Math.round((nowMs + offsetMs) / MINUTE_MS) * MINUTE_MS;
+  return Math.round((fullMinuteMs - nowMs) / 100) * 100;
+}

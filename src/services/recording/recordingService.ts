@@ -34,6 +34,8 @@ export interface RecordingService {
   pauseRecording(): void;
   /** Resolves with the finished trip's id when the attempt to save it has ended. */
   finishTrip(): Promise<string>;
+  /** True if a trip is open and uses another factor than the settings now give. */
+  hasOutdatedTripFactor(): boolean;
   applyCalibrationToTrip(): void;
   startCalibrationRun(): void;
   stopCalibrationRun(): void;
@@ -136,6 +138,10 @@ export function createRecordingService(
       return tripId;
     },
 
+    hasOutdatedTripFactor() {
+      const { trip } = session.getState();
+      return isTripOpen(trip) && trip.calibrationFactor !== getEffectiveFactor(settings.getState());
+    },
     applyCalibrationToTrip() {
       const calibrationFactor = getEffectiveFactor(settings.getState());
       updateTrip((trip) => (isTripOpen(trip) ? { ...trip, calibrationFactor } : trip));
