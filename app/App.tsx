@@ -3,6 +3,7 @@ import { Barlow_600SemiBold } from '@expo-google-fonts/barlow/600SemiBold';
 import { BarlowSemiCondensed_700Bold } from '@expo-google-fonts/barlow-semi-condensed/700Bold';
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { useFonts } from 'expo-font';
+import { NavigationBar } from 'expo-navigation-bar';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useMemo, type ComponentProps, type ReactElement } from 'react';
@@ -48,6 +49,7 @@ function ThemedApp(): ReactElement {
   const { platform } = useServices();
   const colors = useColors();
   const themeName = useAppStore('settings', (settings) => settings.theme);
+  const systemBarStyle = themeName === 'sunlight' ? 'dark' : 'light';
   const paperTheme = useMemo(() => createPaperTheme(themeName), [themeName]);
   const [areFontsLoaded, fontError] = useFonts(FONT_FILES);
   const status = useAppStore('startup', (startup) => startup.status);
@@ -62,7 +64,9 @@ function ThemedApp(): ReactElement {
 
   return (
     <GestureHandlerRootView style={{ flex: 1, backgroundColor: colors.background }}>
-      <StatusBar style={themeName === 'sunlight' ? 'dark' : 'light'} />
+      <StatusBar style={systemBarStyle} />
+      {/* Without this entry, the bar stays hidden after the dashboard's own entry unmounts. */}
+      <NavigationBar style={systemBarStyle} hidden={false} />
       <ErrorBoundary>
         <PaperProvider theme={paperTheme} settings={PAPER_SETTINGS}>
           {isLoading && <LoadingView />}

@@ -16,6 +16,8 @@ export interface Colors {
   accentBorder: string;
   success: string;
   warning: string;
+  /** The counters in Hold and Reverse, which need a contrast of 7. */
+  warningCounter: string;
   danger: string;
   backdrop: string;
   switchThumb: string;
@@ -36,6 +38,7 @@ const DARK_COLORS: Colors = {
   accentBorder: '#386f9e',
   success: '#4cd964',
   warning: '#ff9f0a',
+  warningCounter: '#ffb340',
   danger: '#ff6b61',
   backdrop: '#000000c4',
   switchThumb: '#ffffff',
@@ -66,6 +69,7 @@ export const THEME_COLORS: Record<ThemeName, Colors> = {
     accentBorder: '#6fa1d4',
     success: '#0b6b2a',
     warning: '#8f4d00',
+    warningCounter: '#703c00',
     danger: '#b81d13',
     backdrop: '#00000099',
     switchThumb: '#ffffff',

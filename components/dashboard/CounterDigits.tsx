@@ -20,7 +20,7 @@ export function CounterDigits({ counterName, maxFontSize }: CounterDigitsProps):
       testID={`${counterName}-value`}
       align="right"
       text={text}
-      color={isForward ? 'text' : 'warning'}
+      color={isForward ? 'text' : 'warningCounter'}
       maxFontSize={maxFontSize}
       style={styles.digits}
     />

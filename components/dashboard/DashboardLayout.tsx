@@ -113,7 +113,7 @@ const styles = StyleSheet.create({
   dashboard: { flex: 1, flexDirection: 'row', gap: spacing.tile, padding: spacing.tile },
   counterColumn: { flex: 55, gap: spacing.tile },
   speedColumn: { flex: 45, gap: spacing.tile },
-  speedRow: { flex: 1, flexDirection: 'row', gap: spacing.tile },
+  speedRow: { flex: 1, minHeight: 108, flexDirection: 'row', gap: spacing.tile },
   side: { flex: 4, gap: spacing.tile },
   row: { flexDirection: 'row', gap: spacing.tile },
   wordmark: { flex: 1 },

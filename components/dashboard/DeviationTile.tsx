@@ -17,7 +17,7 @@ const SECONDS_SYMBOL = 's';
 
 export function DeviationTile(): ReactElement {
   const { t } = useTranslation();
-  const { scale } = useDashboardMetrics();
+  const { scale, isLarge } = useDashboardMetrics();
   const { formatSignedNumber, formatSignedDistance, unit } = useFormatter();
   const status = useAppStore('readings', ({ deviation }) =>
     classifyDeviation(deviation?.timeS ?? 0),
@@ -35,8 +35,8 @@ export function DeviationTile(): ReactElement {
 
   return (
     <Card accessible style={[styles.tile, { padding: 10 * scale, paddingTop: spacing.xs * scale }]}>
-      <View style={styles.values}>
-        <View style={[styles.words, { gap: spacing.sm * scale }]}>
+      <View style={isLarge ? styles.stackedValues : styles.values}>
+        <View style={[isLarge ? styles.stackedWords : styles.words, { gap: spacing.sm * scale }]}>
           <View style={styles.status}>
             <Icon name={icon} size={19 * scale} color={color} />
             <FitText
@@ -64,7 +64,7 @@ export function DeviationTile(): ReactElement {
           suffixColor={color}
           suffixFontSize={20 * scale}
           color={color}
-          maxFontSize={62 * scale}
+          maxFontSize={isLarge ? 150 : 62}
           style={styles.seconds}
         />
       </View>
@@ -77,6 +77,8 @@ const styles = StyleSheet.create({
   tile: { flex: 1 },
   values: { flex: 1, flexDirection: 'row', gap: spacing.xs },
   words: { flex: 2, justifyContent: 'center' },
+  stackedValues: { flex: 1 },
+  stackedWords: { paddingTop: spacing.sm },
   status: { flexDirection: 'row', alignItems: 'center', gap: 2 },
   flexible: { flex: 1 },
   seconds: { flex: 3 },

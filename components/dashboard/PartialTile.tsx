@@ -25,7 +25,7 @@ export function PartialTile(): ReactElement {
   const isTripOpen = useIsTripOpen();
   const mode = useAppStore('session', ({ trip }) => trip.modeHistory.current);
   const isForward = mode === 'forward';
-  const headerStyle = { height: 22 * scale, paddingHorizontal: 10 * scale };
+  const paddingHorizontal = 10 * scale;
 
   function handlePress(): void {
     if (!isForward) counters.setCountingMode('forward');
@@ -41,11 +41,21 @@ export function PartialTile(): ReactElement {
       style={[styles.tile, !isForward && { borderColor: colors.warning }]}
     >
       {isForward ? (
-        <View style={[styles.header, headerStyle]}>
+        <View style={[styles.header, { height: 22 * scale, paddingHorizontal }]}>
           <TileLabel label={t('dashboard.partial')} unit={unit} color="accent" />
         </View>
       ) : (
-        <View style={[styles.modeBanner, headerStyle, { backgroundColor: colors.warning }]}>
+        <View
+          style={[
+            styles.modeBanner,
+            {
+              height: 18 * scale,
+              marginBottom: 4 * scale,
+              paddingHorizontal,
+              backgroundColor: colors.warning,
+            },
+          ]}
+        >
           <Icon name={COUNTING_MODE_ICONS[mode]} size={16 * scale} color="onFill" />
           <FitText
             font="text"
@@ -54,12 +64,12 @@ export function PartialTile(): ReactElement {
             suffix={`· ${t('dashboard.mode.endHint')}`}
             suffixColor="onFill"
             suffixFontSize={12 * scale}
-            maxFontSize={16 * scale}
+            maxFontSize={15 * scale}
             style={styles.modeText}
           />
         </View>
       )}
-      <View style={[styles.digits, { marginTop: -10 * scale, paddingHorizontal: 10 * scale }]}>
+      <View style={[styles.digits, { marginTop: -8 * scale, paddingHorizontal }]}>
         <CounterDigits counterName="partial" maxFontSize={200 * scale} />
       </View>
     </TouchableCard>
@@ -67,9 +77,9 @@ export function PartialTile(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  tile: { flex: 134 },
+  tile: { flex: 138 },
   header: { justifyContent: 'flex-end', paddingBottom: 2 },
   modeBanner: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   modeText: { flex: 1 },
-  digits: { flex: 1, paddingBottom: 2 },
+  digits: { flex: 1, paddingBottom: 5 },
 });

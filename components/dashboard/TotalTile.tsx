@@ -35,7 +35,7 @@ export function TotalTile({ onOpenDialog }: DialogOpenerProps): ReactElement {
         }}
         style={[styles.reading, { paddingHorizontal: 10 * scale }]}
       >
-        <View style={[styles.labels, { width: 74 * scale, paddingVertical: 10 * scale }]}>
+        <View style={[styles.labels, { width: 74 * scale, paddingVertical: 8 * scale }]}>
           <TileLabel label={t('dashboard.total')} unit={unit} />
           <TripStatusLabel />
         </View>
@@ -54,7 +54,7 @@ export function TotalTile({ onOpenDialog }: DialogOpenerProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  tile: { flex: 84, flexDirection: 'row' },
-  reading: { flex: 1, flexDirection: 'row', gap: spacing.xs },
+  tile: { flex: 80, flexDirection: 'row' },
+  reading: { flex: 1, flexDirection: 'row', gap: spacing.xs, paddingVertical: 2 },
   labels: { justifyContent: 'space-between' },
 });

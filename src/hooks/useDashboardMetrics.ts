@@ -9,6 +9,7 @@ const MIN_THREE_ROW_HEIGHT = 740;
 export interface DashboardMetrics {
   /** Multiplies the sizes of labels, icons and controls. */
   scale: number;
+  isLarge: boolean;
   isNarrow: boolean;
   railWidth: number;
   rowHeight: number;
@@ -22,6 +23,7 @@ export function useDashboardMetrics(): DashboardMetrics {
   const largeRowCount = height >= MIN_THREE_ROW_HEIGHT ? 3 : 2;
   return {
     scale,
+    isLarge,
     isNarrow,
     railWidth: Math.round((isNarrow ? 60 : 64) * scale),
     rowHeight: Math.round(touchSize.driving * scale),

@@ -32,14 +32,15 @@ interface EdgeMenuProps extends DialogOpenerProps {
 
 export function EdgeMenu({ onNavigate, onOpenDialog, onClose }: EdgeMenuProps): ReactElement {
   const { t } = useTranslation();
-  const { rowHeight, scale } = useDashboardMetrics();
+  const { rowHeight } = useDashboardMetrics();
   const isTripOpen = useIsTripOpen();
   const hasStage = useAppStore('session', ({ trip }) => trip.stageRun !== null);
   const visibleTiles = useAppStore('settings', (settings) => settings.visibleTiles);
   const hiddenTiles = CONTROL_TILES.filter((tileId) => !visibleTiles.includes(tileId));
+  const isWide = hiddenTiles.length > 0 || hasStage;
 
   return (
-    <SideSheet side="left" width={scale > 1 ? 600 : 490} onDismiss={onClose}>
+    <SideSheet side="left" width={isWide ? 500 : 290} onDismiss={onClose}>
       <AppText role="heading" variant="title" color="accent">
         {t('common.appName')}
       </AppText>
@@ -53,19 +54,21 @@ export function EdgeMenu({ onNavigate, onOpenDialog, onClose }: EdgeMenuProps): 
               onPress={() => onNavigate(screenName)}
             />
           ))}
-        </View>
-        <View style={styles.pane}>
           <MenuItem
             icon="alarm-outline"
             label={t('common.tile.startTime')}
             onPress={() => onOpenDialog({ kind: 'startTime' })}
           />
-          {hiddenTiles.map((tileId) => (
-            <View key={tileId} style={{ height: rowHeight }}>
-              <SecondaryTile tileId={tileId} onOpenDialog={onOpenDialog} />
-            </View>
-          ))}
         </View>
+        {hiddenTiles.length > 0 && (
+          <View style={[styles.pane, styles.tiles]}>
+            {hiddenTiles.map((tileId) => (
+              <View key={tileId} style={{ height: rowHeight }}>
+                <SecondaryTile tileId={tileId} onOpenDialog={onOpenDialog} />
+              </View>
+            ))}
+          </View>
+        )}
       </ScrollView>
       {isTripOpen && (
         <View style={styles.panes}>
@@ -108,7 +111,8 @@ function MenuItem({ icon, label, onPress }: MenuItemProps): ReactElement {
 
 const styles = StyleSheet.create({
   panes: { flexDirection: 'row', gap: spacing.sm },
-  pane: { flex: 1, gap: spacing.tile },
-  item: { flexDirection: 'row', alignItems: 'center', gap: 12, minHeight: 52 },
+  pane: { flex: 1 },
+  tiles: { gap: spacing.tile },
+  item: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   itemLabel: { flexShrink: 1 },
 });

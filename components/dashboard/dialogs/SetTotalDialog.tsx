@@ -8,7 +8,7 @@ import {
 } from '../../../src/core/format/keypadInput';
 import { getDisplayedCounter } from '../../../src/core/trip/display';
 import { getSignedReadingM } from '../../../src/core/trip/counter';
-import { COUNTING_MODES } from '../../../src/core/trip/movement';
+import { COUNTING_MODES, type CountingMode } from '../../../src/core/trip/movement';
 import { convertToMeters } from '../../../src/core/units';
 import { useAppStore } from '../../../src/hooks/useAppStore';
 import { useFormatter } from '../../../src/hooks/useFormatter';
@@ -19,7 +19,7 @@ import { NumberField } from '../../keypad/NumberField';
 import { AppText } from '../../ui/AppText';
 import { FitText } from '../../ui/FitText';
 import { Icon } from '../../ui/Icon';
-import { getContentColor } from '../../ui/tones';
+import { getContentColor, type SurfaceTone } from '../../ui/tones';
 import { TouchableCard } from '../../ui/TouchableCard';
 import { COUNTING_MODE_ICONS } from '../countingModeIcons';
 
@@ -108,10 +108,12 @@ function CountingModeButtons({ onClose }: { onClose: () => void }): ReactElement
   const { t } = useTranslation();
   const { counters } = useServices();
   const currentMode = useAppStore('session', ({ trip }) => trip.modeHistory.current);
+  const getTone = (mode: CountingMode): SurfaceTone =>
+    mode === currentMode ? 'selected' : 'neutral';
   return (
     <View role="radiogroup" style={styles.row}>
       {COUNTING_MODES.map((mode) => {
-        const tone = mode === currentMode ? 'selected' : 'neutral';
+        const tone = getTone(mode);
         const label = t(`dashboard.mode.${mode}`);
         return (
           <TouchableCard
@@ -128,14 +130,13 @@ function CountingModeButtons({ onClose }: { onClose: () => void }): ReactElement
             style={[styles.button, styles.modeButton]}
           >
             <Icon name={COUNTING_MODE_ICONS[mode]} size={18} color={getContentColor(tone)} />
-            <AppText
-              variant="strong"
+            <FitText
+              font="text"
+              align="center"
+              text={label}
               color={getContentColor(tone)}
-              allowFontScaling={false}
-              style={styles.modeLabel}
-            >
-              {label}
-            </AppText>
+              maxFontSize={15}
+            />
           </TouchableCard>
         );
       })}
@@ -146,6 +147,5 @@ function CountingModeButtons({ onClose }: { onClose: () => void }): ReactElement
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.tile },
   button: { flex: 1, justifyContent: 'center', paddingHorizontal: spacing.xs },
-  modeButton: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  modeLabel: { fontSize: 15 },
+  modeButton: { alignItems: 'center', gap: 2, height: 56 },
 });

@@ -11,7 +11,7 @@ const TRUNCATION_TOLERANCE_M = 1e-6;
 const convertersByDefinition = new Map<string, Converter>();
 
 function isInsideGrid({ lat }: Position): boolean {
-  return lat >= MIN_LATITUDE_DEG && lat <= MAX_LATITUDE_DEG;
+  return lat >= MIN_LATITUDE_DEG && lat < MAX_LATITUDE_DEG;
 }
 
 function getZoneNumber({ lat, lon }: Position): number {

@@ -23,7 +23,8 @@ export function createGuardedReset(
     const outcome = classifyTap(guard, nowMs);
     guard = { lastTapMs: nowMs, isArmed: outcome === 'armed' };
     showArmed(guard.isArmed);
-    timeout.schedule(() => showArmed(false), CONFIRM_TIMEOUT_MS);
+    // A tap at exactly CONFIRM_TIMEOUT_MS still confirms.
+    timeout.schedule(() => showArmed(false), CONFIRM_TIMEOUT_MS + 1);
     if (outcome === 'armed') onFirstTap(nowMs);
     return outcome === 'confirmed';
   };
