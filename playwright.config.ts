@@ -12,7 +12,7 @@ export default defineConfig({
   testDir: 'e2e',
   outputDir: process.env.E2E_OUTPUT_DIRECTORY ?? 'test-results',
   fullyParallel: true,
-  workers: 2,
+  workers: '75%',
   timeout: 240_000,
   expect: { timeout: 15_000 },
   reporter: 'list',

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { launchApp, press } from '../support/app';
-import { expectCounters, expectValue, launchRecordingApp } from '../support/dashboard';
+import { launchApp, launchAppOn, press } from '../support/app';
+import { expectCounters, expectValue, finishTrip, launchRecordingApp } from '../support/dashboard';
+import { createDevice } from '../support/device';
 
 test('acceptance 1: a fresh install shows 0.00 on both counters', async () => {
   await launchApp();
@@ -43,4 +44,66 @@ test('after a crash the trip reopens paused with its distance and a notice', asy
   expectCounters('0.40', '0.40');
   expect(screen.getByTestId('trip-status')).toHaveTextContent('Paused');
   expect(screen.getByText('Trip recovered')).toBeOnTheScreen();
+});
+
+test('a paused trip reopens with no recovery notice', async () => {
+  const app = await launchRecordingApp();
+  await press('Pause');
+  await app.restart();
+  expect(screen.queryByText('Trip recovered')).toBeNull();
+});
+
+test('after 5 s with no fix the badge says so and the speed keeps its value', async () => {
+  const app = await launchRecordingApp();
+  await app.cruise(100, 72);
+  await app.wait(5000);
+  expect(screen.getByText('No fix')).toBeOnTheScreen();
+  expectValue('speed', '72');
+});
+
+test('Finish returns the dashboard to 0.00', async () => {
+  const app = await launchRecordingApp();
+  await app.drive(300);
+  await finishTrip();
+  await press('Back');
+  expectCounters('0.00', '0.00');
+});
+
+test('the screen stays awake from Start until Finish', async () => {
+  const app = await launchRecordingApp();
+  await press('Pause');
+  expect(app.platform.state.isKeptAwake).toBe(true);
+  await finishTrip();
+  expect(app.platform.state.isKeptAwake).toBe(false);
+});
+
+test('a failed write shows an error and the counting continues', async () => {
+  const app = await launchRecordingApp();
+  await app.fillDisk();
+  await app.drive(3000);
+  expect(screen.getByText('Trip not saved')).toBeOnTheScreen();
+  expectCounters('3.00', '3.00');
+});
+
+test('a failed write is repeated with the next fix', async () => {
+  const app = await launchRecordingApp();
+  await app.fillDisk();
+  await app.drive(3000);
+  await app.freeDisk();
+  await app.park(1);
+  await app.restart();
+  expectCounters('3.00', '3.00');
+});
+
+test('a database that fails to open shows Retry and keeps its trip', async () => {
+  const device = await createDevice();
+  const openDatabase = jest.spyOn(device.platform, 'openDatabase');
+  const app = await launchAppOn(device);
+  await press('Start');
+  await app.drive(400);
+  openDatabase.mockRejectedValueOnce(new Error('database is locked'));
+  await app.restart();
+  expect(screen.getByText('Your trips could not be opened')).toBeOnTheScreen();
+  await press('Retry');
+  expectCounters('0.40', '0.40');
 });

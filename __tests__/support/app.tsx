@@ -35,7 +35,10 @@ export async function launchAppOn(device: Device) {
     async restart() {
       screen.unmount();
       app.services.dispose();
+      // Clearing the timers also rewinds the fake clock.
+      const nowMs = Date.now();
       jest.clearAllTimers();
+      jest.setSystemTime(nowMs);
       app.services = await launch();
     },
   };

@@ -97,7 +97,7 @@ export function auditLayout(insets: { left: number; right: number; bottom: numbe
   });
 
   for (const control of root.querySelectorAll(
-    '[role="button"], [role="radio"], [role="switch"], [role="tab"]',
+    '[role="button"], [role="radio"], [role="switch"], [role="checkbox"], [role="tab"]',
   )) {
     if (!isShown(control)) continue;
     const box = control.getBoundingClientRect();

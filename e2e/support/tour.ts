@@ -13,7 +13,7 @@ const LARGE_FONT_SCALE = 1.3;
 const SCREENSHOT_DIRECTORY = process.env.SCREENSHOT_DIRECTORY;
 
 /** Audits the present state at every window size, and captures it if SCREENSHOT_DIRECTORY is set. */
-export type Inspect = (stateName: string) => Promise<void>;
+export type Inspect = (stateName: string, options?: { isPhoneOnly: boolean }) => Promise<void>;
 
 async function resizeWindow(preview: Preview, { width, height, insets }: (typeof WINDOWS)[number]) {
   const session = await preview.page.context().newCDPSession(preview.page);
@@ -48,8 +48,8 @@ function createInspector(preview: Preview, language: Language, scalesFonts: bool
     }
   }
 
-  return async (stateName) => {
-    for (const window of WINDOWS.toReversed()) {
+  return async (stateName, options) => {
+    for (const window of WINDOWS.slice(0, options?.isPhoneOnly ? -1 : undefined).toReversed()) {
       const session = await resizeWindow(preview, window);
       const name = `${stateName}-${language}-${window.width}`;
       if (SCREENSHOT_DIRECTORY) await captureThemes(name);

@@ -17,6 +17,7 @@ defineTour(
 
     await press(t('dashboard.resetPartial'));
     await inspect('dashboard-confirm');
+    await wait(400);
     await press(t('dashboard.confirm'));
     await inspect('dashboard-undo');
     await press(t('dashboard.waypoint.label'));

@@ -1,0 +1,42 @@
+import { createDevice } from '../support/device';
+
+async function launchRecording() {
+  const device = await createDevice();
+  const services = await device.launchServices();
+  services.recording.startRecording();
+  await device.wait(0);
+  let receiverTimeMs = Date.now() - 180_000;
+
+  /** Drives at 25 m/s with a receiver whose clock is three minutes behind the phone's. */
+  async function driveSeconds(secondCount: number) {
+    for (let second = 0; second < secondCount; second++) {
+      await device.wait(1000);
+      device.vehicle.advance(25);
+      await services.recording.handleFixes([
+        device.vehicle.createFix((receiverTimeMs += 1000), 25),
+      ]);
+    }
+  }
+  await driveSeconds(1);
+  return { ...device, services, driveSeconds };
+}
+
+test('a reset is placed correctly when the receiver’s clock differs from the phone’s', async () => {
+  const { services, driveSeconds } = await launchRecording();
+  await driveSeconds(10);
+  services.counters.pressResetPartial();
+  await driveSeconds(1);
+  services.counters.pressResetPartial();
+  await driveSeconds(3);
+  expect(services.stores.readings.getState().partialM).toBeCloseTo(100);
+});
+
+test('setting the phone’s clock back does not stop the counters', async () => {
+  const { services, driveSeconds } = await launchRecording();
+  services.counters.pressResetPartial();
+  await driveSeconds(1);
+  services.counters.pressResetPartial();
+  jest.setSystemTime(Date.now() - 3_600_000);
+  await driveSeconds(19);
+  expect(services.stores.session.getState().trip.counters.partial.countedM).toBeCloseTo(500);
+});
