@@ -4,5 +4,5 @@ import { StyleSheet } from 'react-native';
 export const largeStyles = StyleSheet.create({
   headline: { fontSize: 36 },
   body: { fontSize: 21 },
-  button: { minHeight: 68 },
+  button: { minHeight: 60 },
 });

@@ -1,4 +1,15 @@
-import * as Location from 'expo-location';
+import {
+  Accuracy,
+  ActivityType,
+  hasServicesEnabledAsync,
+  hasStartedLocationUpdatesAsync,
+  startLocationUpdatesAsync,
+  stopLocationUpdatesAsync,
+  watchPositionAsync,
+  type LocationObject,
+  type LocationOptions,
+  type LocationTaskOptions,
+} from 'expo-location';
 import { defineTask } from 'expo-task-manager';
 import { Linking, Platform } from 'react-native';
 import { gnssStatus } from '../../../modules/gnss-status';
@@ -10,22 +21,22 @@ import * as permissions from './expoLocationPermissions';
 const TASK_NAME = 'etapa-recording';
 
 /** On Android, any lower accuracy also sets a minimum distance between fixes. */
-const WATCHER_OPTIONS: Location.LocationOptions = {
-  accuracy: Location.Accuracy.BestForNavigation,
+const WATCHER_OPTIONS: LocationOptions = {
+  accuracy: Accuracy.BestForNavigation,
   distanceInterval: 0,
   timeInterval: 1000,
   mayShowUserSettingsDialog: false,
 };
 
-const TASK_OPTIONS: Location.LocationTaskOptions = {
+const TASK_OPTIONS: LocationTaskOptions = {
   ...WATCHER_OPTIONS,
   // With the automotive type, iOS snaps positions to roads.
-  activityType: Location.ActivityType.OtherNavigation,
+  activityType: ActivityType.OtherNavigation,
   pausesUpdatesAutomatically: false,
   showsBackgroundLocationIndicator: true,
 };
 
-type TaskData = { locations?: Location.LocationObject[] } | null | undefined;
+type TaskData = { locations?: LocationObject[] } | null | undefined;
 
 /** iOS has no public link to its location switch. */
 function openLocationSettings(): Promise<void> {
@@ -41,12 +52,12 @@ function openLocationSettings(): Promise<void> {
 export function createExpoLocationSource(logError: (error: unknown) => void): LocationSource {
   return {
     ...permissions,
-    isLocationEnabled: Location.hasServicesEnabledAsync,
+    isLocationEnabled: hasServicesEnabledAsync,
     openAppSettings: () => Linking.openSettings(),
     openLocationSettings,
 
     async subscribe(listener, onError) {
-      const subscription = await Location.watchPositionAsync(
+      const subscription = await watchPositionAsync(
         WATCHER_OPTIONS,
         (location) => listener(convertLocation(location, 'watcher')),
         (reason) => onError?.(new Error(`Location watcher ended: ${reason}`)),
@@ -62,14 +73,14 @@ export function createExpoLocationSource(logError: (error: unknown) => void): Lo
       });
     },
     startBackgroundUpdates: ({ title, body }) =>
-      Location.startLocationUpdatesAsync(TASK_NAME, {
+      startLocationUpdatesAsync(TASK_NAME, {
         ...TASK_OPTIONS,
         foregroundService: { notificationTitle: title, notificationBody: body },
       }),
     async stopBackgroundUpdates() {
       // Stopping a task that is not registered throws.
-      if (await Location.hasStartedLocationUpdatesAsync(TASK_NAME)) {
-        await Location.stopLocationUpdatesAsync(TASK_NAME);
+      if (await hasStartedLocationUpdatesAsync(TASK_NAME)) {
+        await stopLocationUpdatesAsync(TASK_NAME);
       }
     },
 
