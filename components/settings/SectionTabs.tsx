@@ -12,37 +12,20 @@ import { SECTION_NAMES, SECTIONS, type SectionName } from './sections';
 
 /** The settings on a phone: one section at a time. */
 export function SectionTabs(): ReactElement {
-  const { t } = useTranslation();
-  const colors = useColors();
   const [selectedName, setSelectedName] = useState<SectionName>('measuring');
   const { Content } = SECTIONS[selectedName];
 
   return (
     <View style={styles.panes}>
       <ScrollView role="tablist" style={styles.tabs}>
-        {SECTION_NAMES.map((name) => {
-          const isSelected = name === selectedName;
-          const color = isSelected ? 'accent' : 'text';
-          const label = t(`settings.section.${name}`);
-          return (
-            <Touchable
-              key={name}
-              role="tab"
-              aria-label={label}
-              aria-selected={isSelected}
-              onPress={() => setSelectedName(name)}
-              style={[
-                styles.tab,
-                isSelected ? getSurfaceStyle('tinted', colors) : styles.unselectedTab,
-              ]}
-            >
-              <Icon name={SECTIONS[name].icon} color={color} />
-              <AppText variant="strong" color={color} style={styles.label}>
-                {label}
-              </AppText>
-            </Touchable>
-          );
-        })}
+        {SECTION_NAMES.map((name) => (
+          <Tab
+            key={name}
+            name={name}
+            isSelected={name === selectedName}
+            onSelect={setSelectedName}
+          />
+        ))}
       </ScrollView>
       <Card style={styles.content}>
         {selectedName === 'tiles' ? (
@@ -54,6 +37,33 @@ export function SectionTabs(): ReactElement {
         )}
       </Card>
     </View>
+  );
+}
+
+interface TabProps {
+  name: SectionName;
+  isSelected: boolean;
+  onSelect: (name: SectionName) => void;
+}
+
+function Tab({ name, isSelected, onSelect }: TabProps): ReactElement {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const color = isSelected ? 'accent' : 'text';
+  const label = t(`settings.section.${name}`);
+  return (
+    <Touchable
+      role="tab"
+      aria-label={label}
+      aria-selected={isSelected}
+      onPress={() => onSelect(name)}
+      style={[styles.tab, isSelected ? getSurfaceStyle('tinted', colors) : styles.unselectedTab]}
+    >
+      <Icon name={SECTIONS[name].icon} color={color} />
+      <AppText variant="strong" color={color} style={styles.label}>
+        {label}
+      </AppText>
+    </Touchable>
   );
 }
 
