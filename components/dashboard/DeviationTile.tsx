@@ -17,7 +17,9 @@ const SECONDS_SYMBOL = 's';
 
 export function DeviationTile(): ReactElement {
   const { t } = useTranslation();
-  const { scale, isLarge } = useDashboardMetrics();
+  const { scale, isLarge, isNarrow } = useDashboardMetrics();
+  // Small enough for "+0.1" to fit, so that the digits keep their size around zero.
+  const phoneFontSize = isNarrow ? 56 : 62;
   const { formatSignedNumber, formatSignedDistance, unit } = useFormatter();
   const status = useAppStore('readings', ({ deviation }) =>
     classifyDeviation(deviation?.timeS ?? 0),
@@ -64,7 +66,7 @@ export function DeviationTile(): ReactElement {
           suffixColor={color}
           suffixFontSize={20 * scale}
           color={color}
-          maxFontSize={isLarge ? 150 : 62}
+          maxFontSize={isLarge ? 150 : phoneFontSize}
           style={styles.seconds}
         />
       </View>
