@@ -5,14 +5,14 @@ import { useSafeWindow } from '../../src/hooks/useSafeWindow';
 import { spacing } from '../../src/theme';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
-import { RouteDrawing } from './RouteDrawing';
+import { RouteIllustration } from './RouteIllustration';
 
 export function BrandCard(): ReactElement {
   const { t } = useTranslation();
   const { isLarge } = useSafeWindow();
   return (
     <Card tone="tinted" style={[styles.card, isLarge && styles.largeCard]}>
-      <RouteDrawing />
+      <RouteIllustration />
       <AppText variant="number" style={isLarge ? styles.largeName : styles.name}>
         {t('common.appName')}
       </AppText>

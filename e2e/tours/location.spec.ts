@@ -51,3 +51,10 @@ defineTour(
   },
   { scalesFonts: false },
 );
+
+defineTour('The background row in Settings', async (preview, inspect) => {
+  await preview.open();
+  await changeAccess(preview, { backgroundPermission: 'blocked' });
+  await preview.openScreen('settings');
+  await inspect('background-row');
+});

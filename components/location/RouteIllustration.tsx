@@ -20,7 +20,7 @@ const MARKERS: { x: number; y: number; radius: number; color: ColorName }[] = [
 ];
 
 /** A decorative route with its start, waypoints and finish. It fills the free height. */
-export function RouteDrawing(): ReactElement {
+export function RouteIllustration(): ReactElement {
   const colors = useColors();
   return (
     <Svg aria-hidden viewBox="0 8 166 124" style={styles.drawing}>
