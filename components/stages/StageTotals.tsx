@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { UNKNOWN_VALUE } from '../../src/core/format/formatter';
 import type { StageRow } from '../../src/core/regularity/stage';
 import type { DistanceUnit } from '../../src/core/units';
 import { useBoxSize } from '../../src/hooks/useBoxSize';
@@ -28,7 +29,7 @@ export function StageTotals({ rows, unit }: StageTotalsProps): ReactElement {
         {t('stages.editor.totals')}
       </AppText>
       <AppText variant="number" style={styles.totals}>
-        {rows.length > 0 ? describeTotals(rows, formatter, t) : '—'}
+        {rows.length > 0 ? describeTotals(rows, formatter, t) : UNKNOWN_VALUE}
       </AppText>
       <View onLayout={onLayout} style={styles.profile}>
         <View style={StyleSheet.absoluteFill}>

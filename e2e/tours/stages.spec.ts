@@ -20,6 +20,16 @@ async function typeCells({ t, press, typeOnKeypad }: Preview, cellTexts: string[
   }
 }
 
+async function expectRowInView({ page, settle }: Preview, rowNumber: number) {
+  await expect(async () => {
+    await settle();
+    await expect(page.getByTestId(`row-${rowNumber}`)).toBeInViewport({
+      ratio: 0.95,
+      timeout: 100,
+    });
+  }).toPass({ intervals: [0], timeout: 20_000 });
+}
+
 defineTour('The stage list and editor', async (preview, inspect) => {
   const { page, t, press, typeOnKeypad } = preview;
   await preview.open();
@@ -89,8 +99,7 @@ defineTour('The review of a run', async (preview, inspect) => {
   }, SAMPLE_NAME);
   await preview.drive(1250, 46);
   await preview.openScreen('trips');
-  await page.getByTestId('user-text').filter({ visible: true }).first().click();
-  await preview.settle();
+  await preview.pressTile('trip-row');
   await preview.getControl(t('stages.review.open', { name: SAMPLE_NAME })).scrollIntoViewIfNeeded();
   await inspect('review-list');
   await press(t('stages.review.open', { name: SAMPLE_NAME }));
@@ -112,8 +121,8 @@ test('the selected row stays in view in a table of 5,000 rows', async ({ page })
   await preview.press('Long');
 
   await preview.press('Add speed change');
-  await expect(page.getByTestId('row-4999')).toBeInViewport({ ratio: 0.95 });
+  await expectRowInView(preview, 4999);
   await typeCells(preview, ['500', '40']);
-  await expect(page.getByTestId('row-5000')).toBeInViewport({ ratio: 0.95 });
+  await expectRowInView(preview, 5000);
   expect(await page.getByTestId(/^row-/).count()).toBeLessThan(60);
 });

@@ -29,6 +29,11 @@ function roundUpToStep(value: number): number {
   return magnitude * ([1, 2, 5].find((factor) => factor * magnitude >= value) ?? 10);
 }
 
+function roundUpToOneDigit(value: number): number {
+  const magnitude = 10 ** Math.floor(Math.log10(value));
+  return magnitude * Math.ceil(value / magnitude);
+}
+
 function listSpeedMarks(
   stage: Stage,
   getX: ChartLayout['getX'],
@@ -56,7 +61,7 @@ export function computeChartLayout(
   const plot = { ...MARGINS, right: width - MARGINS.right, bottom: height - MARGINS.bottom };
   const plotWidth = plot.right - plot.left;
   const lengthM = samples.at(-1)?.distanceM ?? 0;
-  const limitS = roundUpToStep(
+  const limitS = roundUpToOneDigit(
     Math.max(MIN_LIMIT_S, ...samples.map(({ deviationS }) => Math.abs(deviationS))),
   );
   const getX = (distanceM: number): number => plot.left + (plotWidth * distanceM) / lengthM;

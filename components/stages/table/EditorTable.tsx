@@ -1,5 +1,6 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useCallback, useEffect, useMemo, useRef, type ReactElement } from 'react';
+import { FlashList } from '@shopify/flash-list';
+import { useCallback, useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { DraftRow } from '../../../src/core/regularity/stage';
 import {
@@ -10,13 +11,15 @@ import {
 } from '../../../src/core/regularity/stageEditor';
 import { listArrivalTimesS } from '../../../src/core/regularity/stageTimes';
 import type { RowValidation } from '../../../src/core/regularity/stageValidation';
-import { useBoxSize } from '../../../src/hooks/useBoxSize';
 import type { UpdateEditor } from '../../../src/hooks/useStageEditor';
+import { spacing } from '../../../src/theme';
+import { AppText } from '../../ui/AppText';
 import { Card } from '../../ui/Card';
 import { RowToolbar } from './RowToolbar';
 import { TableHeader } from './TableHeader';
 import { useEditorMetrics } from './tableLayout';
 import { TableRow } from './TableRow';
+import { useSelectedRowInView } from './useSelectedRowInView';
 
 /** Rows are identified by their index, so there is no content position to maintain. */
 const CONTENT_POSITION_OPTIONS = { disabled: true };
@@ -27,19 +30,10 @@ interface EditorTableProps {
   updateEditor: UpdateEditor;
 }
 
-/** Scrolls no further than needed, so that a row does not move from under the finger. */
-function revealRow(list: FlashListRef<DraftRow>, rowIndex: number, listHeight: number): void {
-  const layout = list.getLayout(rowIndex);
-  if (!layout) return;
-  const top = layout.y - list.getAbsoluteLastScrollOffset();
-  if (top >= 0 && top + layout.height <= listHeight) return;
-  void list.scrollToIndex({ index: rowIndex, viewPosition: top < 0 ? 0 : 1 });
-}
-
 export function EditorTable({ state, validation, updateEditor }: EditorTableProps): ReactElement {
   const metrics = useEditorMetrics();
-  const listRef = useRef<FlashListRef<DraftRow>>(null);
-  const { size, onLayout } = useBoxSize();
+  const { t } = useTranslation();
+  const { listRef, onLayout } = useSelectedRowInView(state);
   const { cell, input, draft } = state;
   const { rows, unit } = draft;
   const { problems, validRows } = validation;
@@ -48,14 +42,6 @@ export function EditorTable({ state, validation, updateEditor }: EditorTableProp
     (address: CellAddress) => updateEditor((current) => selectCell(current, address)),
     [updateEditor],
   );
-
-  useEffect(() => {
-    // A row that was just added, or that gained an error, is measured before the next frame.
-    const frameId = requestAnimationFrame(() => {
-      if (listRef.current && size) revealRow(listRef.current, state.cell.rowIndex, size.height);
-    });
-    return () => cancelAnimationFrame(frameId);
-  }, [state, size]);
 
   function renderRow({ item: row, index }: { item: DraftRow; index: number }): ReactElement {
     const problem = problems[index];
@@ -86,6 +72,13 @@ export function EditorTable({ state, validation, updateEditor }: EditorTableProp
           data={rows}
           extraData={state}
           renderItem={renderRow}
+          ListFooterComponent={
+            rows.length === 1 ? (
+              <AppText variant="caption" color="muted" style={styles.hint}>
+                {t('stages.editor.hint')}
+              </AppText>
+            ) : null
+          }
           maintainVisibleContentPosition={CONTENT_POSITION_OPTIONS}
         />
       </View>
@@ -94,4 +87,7 @@ export function EditorTable({ state, validation, updateEditor }: EditorTableProp
   );
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 } });
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  hint: { padding: spacing.md, fontSize: 14 },
+});

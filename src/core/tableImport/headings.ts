@@ -13,7 +13,7 @@ export interface Heading {
 const isSpeedWord = createWordMatcher(`speed speeds average avg cast velocity v vel media medias
   velocidade velocita velocidad vitesse moyenne moy schnitt sollschnitt durchschnitt
   geschwindigkeit sollgeschwindigkeit durchschnittsgeschwindigkeit`);
-const isPauseWord = createWordMatcher(`pause pauses wait stop break pausa paragem espera sosta
+const isPauseWord = createWordMatcher(`pause pauses wait break pausa paragem espera sosta
   attesa parada arret attente halt wartezeit pausenzeit standzeit neutralisation neutralization
   neutralizacao neutralizzazione neutralizacion`);
 const isTimeWord = createWordMatcher(`time duration tempo hora duracao ora orario durata tiempo
@@ -34,7 +34,10 @@ const isTotalWord = createWordMatcher(`total totals sum totais soma totale total
 function findRole(words: readonly string[], unit: CellUnit | null): ColumnRole | null {
   if (isSpeedUnit(unit)) return 'speed';
   if (words.some(isPauseWord)) return 'pause';
-  if (words.some(isTimeWord) || unit === 's' || unit === 'min') return null;
+  const isTime = words.some(isTimeWord) || unit === 's' || unit === 'min';
+  // "Stop" heads a pause as well as the column after "Start".
+  if (words.includes('stop')) return isTime ? 'pause' : 'to';
+  if (isTime) return null;
   if (words.some(isSpeedWord)) return 'speed';
   if (words.some(isLengthWord)) return null;
   if (words.some(isFromWord)) return 'from';

@@ -1,11 +1,11 @@
 import { assignDistanceColumn, type Column, type Columns } from './columns';
 import { TableError } from './importError';
-import { isSpeedUnit, parseDecimal, parseQuantity, type CellUnit } from './quantity';
+import { isQuantity, isSpeedUnit, parseDecimal, parseQuantity, type CellUnit } from './quantity';
 import { getCell, type TableRecord } from './records';
 
 /** A column with a smaller value is not taken for speeds without other evidence. */
 const MIN_TYPICAL_SPEED = 10;
-const MAX_COLUMN_COUNT = 50;
+const MAX_COLUMN_COUNT = 20;
 
 interface NumberColumn extends Column {
   /** NaN for a cell that holds no number. */
@@ -14,8 +14,9 @@ interface NumberColumn extends Column {
 }
 
 function listNumberColumns(body: readonly TableRecord[]): NumberColumn[] {
-  const columnCount = Math.max(...body.map(({ cells }) => cells.length));
-  return Array.from({ length: Math.min(columnCount, MAX_COLUMN_COUNT) }, (_, index) => {
+  const columnCount = Math.max(...body.map(({ cells }) => cells.findLastIndex(isQuantity) + 1));
+  if (columnCount > MAX_COLUMN_COUNT) return [];
+  return Array.from({ length: columnCount }, (_, index) => {
     const quantities = body.map((record) => parseQuantity(getCell(record, index)));
     return {
       index,
@@ -35,12 +36,21 @@ function isRowNumbering({ values, cellUnit }: NumberColumn): boolean {
   return cellUnit === null && values.every((value, rowIndex) => value === rowIndex + 1);
 }
 
-/** True if most rows begin where the row before ends. The exceptions are reported later. */
-function isChained(from: NumberColumn, to: NumberColumn): boolean {
-  const matchCount = from.values.filter((value, index) => value === to.values[index - 1]).length;
-  return (
-    from !== to && isIncreasing(from) && matchCount >= Math.max(1, (from.values.length - 1) / 2)
-  );
+/** The number of rows that begin where the row before ends. The first row must begin at 0. */
+function countLinks(from: NumberColumn, to: NumberColumn): number {
+  return from.values.filter((value, index) => value === (to.values[index - 1] ?? 0)).length;
+}
+
+/** The one pair that links the most rows, if it links half of them. The rest are reported later. */
+function findLinkedPair(
+  columns: readonly NumberColumn[],
+  rowCount: number,
+): { from: NumberColumn; to: NumberColumn } | undefined {
+  const [best, runnerUp] = columns
+    .flatMap((from) => columns.map((to) => ({ from, to, linkCount: countLinks(from, to) })))
+    .filter(({ from, to, linkCount }) => from !== to && linkCount >= Math.max(2, rowCount / 2))
+    .sort((first, second) => second.linkCount - first.linkCount);
+  return best?.linkCount === runnerUp?.linkCount ? undefined : best;
 }
 
 /** Of two columns, the one that the strongest evidence marks as the distances. */
@@ -58,23 +68,27 @@ function selectDistanceColumn(first: NumberColumn, second: NumberColumn): Number
 }
 
 function dropRowNumbering(columns: NumberColumn[], expectedCount: number): NumberColumn[] {
-  const numbering = columns.length > expectedCount && columns.find(isRowNumbering);
-  return columns.filter((column) => column !== numbering);
+  const [first] = columns;
+  const hasNumbering =
+    columns.length > expectedCount && first && first.values.length > 1 && isRowNumbering(first);
+  return hasNumbering ? columns.slice(1) : columns;
 }
 
 /** Decides the columns of a table with no header. A further column of numbers could be a pause. */
 export function inferColumns(body: readonly TableRecord[]): Columns {
   const columns = listNumberColumns(body);
-  for (const from of columns) {
-    const to = columns.find((column) => isChained(from, column));
+  const pair = findLinkedPair(columns, body.length);
+  if (pair) {
+    const { from, to } = pair;
     const otherColumns = columns.filter((column) => column !== from && column !== to);
     const [speed, extraColumn] = dropRowNumbering(otherColumns, 1);
-    if (to && speed && !extraColumn) return { from, to, speed, isInferred: true };
+    if (speed && !extraColumn) return { from, to, speed, isInferred: true };
   }
 
   const [first, second, extraColumn] = dropRowNumbering(columns, 2);
   const distance = first && second && !extraColumn && selectDistanceColumn(first, second);
-  if (!distance) throw new TableError('ambiguousColumns', body[0]?.rowNumber);
+  if (!distance || isRowNumbering(distance))
+    throw new TableError('ambiguousColumns', body[0]?.rowNumber);
   const speed = distance === first ? second : first;
   return { ...assignDistanceColumn(distance, body), speed, isInferred: true };
 }

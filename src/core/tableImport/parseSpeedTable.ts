@@ -9,6 +9,9 @@ import { readStageRows } from './stageRows';
 import { checkCellCounts, findTableParts } from './tableParts';
 
 export const MAX_TABLE_SIZE_BYTES = 1_000_000;
+/** Leaves room for titles, repeated headers and footers. */
+const MAX_LINE_COUNT = STAGE_LIMITS.maxRowCount + 1000;
+const MAX_LINE_LENGTH = 20_000;
 
 export interface ParsedTable {
   /** Valid for `createSpeedTable`. */
@@ -23,11 +26,18 @@ export interface ParsedTable {
 export type ParseResult =
   ({ status: 'parsed' } & ParsedTable) | { status: 'failed'; error: ImportError };
 
-function readTable(text: string, defaultUnit: DistanceUnit): ParsedTable {
+/** Refuses what cannot be a speed table before any cell is parsed. */
+function checkText(text: string): void {
   if (text.length > MAX_TABLE_SIZE_BYTES) throw new TableError('tooLarge');
   // A workbook, a PDF or UTF-16 text.
   if (text.includes('\0') || text.startsWith('%PDF')) throw new TableError('notText');
+  const lines = text.split(/[\r\n]/).filter((line) => /\w/.test(line));
+  if (lines.length > MAX_LINE_COUNT) throw new TableError('tooManyRows');
+  if (lines.some((line) => line.length > MAX_LINE_LENGTH)) throw new TableError('notText');
+}
 
+function readTable(text: string, defaultUnit: DistanceUnit): ParsedTable {
+  checkText(text);
   const { records, delimiter } = splitRecords(text);
   const parts = findTableParts(records);
   const { header, body } = parts;

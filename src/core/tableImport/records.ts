@@ -1,6 +1,7 @@
 import Papa from 'papaparse';
+import { parseHeading } from './headings';
 import { TableError } from './importError';
-import { isQuantity, parseUnit } from './quantity';
+import { isQuantity, isSpeedUnit, parseUnit } from './quantity';
 
 /** A row of the text that has at least one non-empty cell. */
 export interface TableRecord {
@@ -35,14 +36,20 @@ function countQuantities(cells: readonly string[]): number {
   return cells.filter(isQuantity).length;
 }
 
+/** In the header "From To km/h", the unit heads a column of its own. */
+function isUnitOf(cellText: string, token: string): boolean {
+  const unit = parseUnit(token);
+  if (!unit || cellText.includes(' ') || parseUnit(cellText)) return false;
+  return !isSpeedUnit(unit) || isQuantity(cellText) || parseHeading(cellText).role === 'speed';
+}
+
 /** A unit stays with the word or number before it, and a title such as "Stage 3" stays whole. */
 function splitAtSpaces(line: string): string[] {
   const cells: string[] = [];
   for (const token of line.trim().split(/\s+/)) {
     const previousCell = cells.at(-1);
-    const isUnitOfPrevious =
-      previousCell && !previousCell.includes(' ') && !parseUnit(previousCell) && parseUnit(token);
-    if (isUnitOfPrevious) cells[cells.length - 1] = `${previousCell} ${token}`;
+    if (previousCell && isUnitOf(previousCell, token))
+      cells[cells.length - 1] = `${previousCell} ${token}`;
     else cells.push(token);
   }
   const isTitle = /^[^\d\s]{2}/.test(line.trim()) && countQuantities(cells) === 1;

@@ -28,9 +28,12 @@ function startsLikeData(record: TableRecord): boolean {
   return hasQuantity(record) || record.cells.some((cell) => /^[-.,]?\d\S*$/.test(cell));
 }
 
-function isFooter(record: TableRecord): boolean {
-  const [firstCell = ''] = getFilledCells(record);
-  return isTotalLabel(firstCell) || !(startsLikeData(record) || mentionsPause(firstCell));
+/** Text that fills as many cells as a row of values, such as `n/a;n/a`, is a faulty row. */
+function isFooter(record: TableRecord, valueCellCount: number): boolean {
+  const cells = getFilledCells(record);
+  const [firstCell = ''] = cells;
+  if (isTotalLabel(firstCell)) return true;
+  return !startsLikeData(record) && !mentionsPause(firstCell) && cells.length !== valueCellCount;
 }
 
 /** A comment or a subheading between the rows. */
@@ -54,8 +57,9 @@ function findHeaderIndex(records: readonly TableRecord[]): number {
 
 function selectBody(records: readonly TableRecord[], header: TableRecord | null): TableRecord[] {
   const headerText = header?.cells.join();
+  const valueCellCount = records.filter(hasQuantity).map(getFilledCells)[0]?.length ?? 0;
   const body = records
-    .slice(0, records.findLastIndex((record) => !isFooter(record)) + 1)
+    .slice(0, records.findLastIndex((record) => !isFooter(record, valueCellCount)) + 1)
     .filter((record) => !isRemark(record) && record.cells.join() !== headerText);
   if (body.length === 0) throw new TableError('noRows');
   return body;
@@ -87,11 +91,13 @@ export function findTableParts(records: readonly TableRecord[]): TableParts {
 export function checkCellCounts({ header, body }: TableParts, delimiter: string): void {
   const canHaveSplitDecimals =
     delimiter === ',' && findDecimalMarks(body.flatMap(({ cells }) => cells)).size === 0;
-  const expectedCellCount = body[0]?.cells.length ?? 0;
+  const minCellCount = Math.min(
+    ...body.map(({ cells }) => cells.length).filter((count) => count > 1),
+  );
   const faultyRecord = body.find(
     ({ cells }) =>
       (header && cells.slice(header.cells.length).some(isQuantity)) ||
-      (canHaveSplitDecimals && cells.slice(expectedCellCount).some(isQuantity)),
+      (canHaveSplitDecimals && cells.slice(minCellCount).some(isQuantity)),
   );
   if (faultyRecord) throw new TableError('cellCountMismatch', faultyRecord.rowNumber);
 }

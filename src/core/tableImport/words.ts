@@ -12,12 +12,20 @@ export function splitWords(text: string): string[] {
   return normalizedText.match(/[a-z\ufffd]+(?:\/(?:hour|hr|h|s)\b)?/g) ?? [];
 }
 
+function isMisdecodedForm(word: string, knownWord: string): boolean {
+  return (
+    word.length === knownWord.length &&
+    [...knownWord].every((letter, index) =>
+      word[index] === REPLACEMENT_CHARACTER ? 'aeiouc'.includes(letter) : word[index] === letter,
+    )
+  );
+}
+
 /** Returns a test for membership in `wordList`, which is separated by white space. */
 export function createWordMatcher(wordList: string): (word: string) => boolean {
   const knownWords = new Set(wordList.split(/\s+/));
   return (word) => {
     if (!word.includes(REPLACEMENT_CHARACTER)) return knownWords.has(word);
-    const pattern = new RegExp(`^${word.replaceAll(REPLACEMENT_CHARACTER, '[aeiouc]')}$`);
-    return [...knownWords].some((knownWord) => pattern.test(knownWord));
+    return [...knownWords].some((knownWord) => isMisdecodedForm(word, knownWord));
   };
 }

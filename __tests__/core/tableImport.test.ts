@@ -1,0 +1,242 @@
+import fc from 'fast-check';
+import type { StageRow } from '../../src/core/regularity/stage';
+import { validateRows } from '../../src/core/regularity/stageValidation';
+import { parseSpeedTable } from '../../src/core/tableImport/parseSpeedTable';
+import type { DistanceUnit } from '../../src/core/units';
+
+function parseTable(text: string, defaultUnit: DistanceUnit = 'km') {
+  const result = parseSpeedTable(text, defaultUnit);
+  if (result.status === 'failed') throw new Error(JSON.stringify(result.error));
+  return result;
+}
+
+const CLOSED_ROWS = [
+  { endDistance: 2.5, speed: 45, pauseS: 0 },
+  { endDistance: 6, speed: 49.9, pauseS: 0 },
+  { endDistance: 9, speed: 38, pauseS: 0 },
+];
+const OPEN_ROWS = [...CLOSED_ROWS.slice(0, 2), { endDistance: null, speed: 38, pauseS: 0 }];
+
+test.each([
+  ['from and to columns', 'from,to,speed\n0,2.5,45\n2.5,6,49.9\n6,9,38'],
+  ['the speed first', 'Speed;To\n45;2,5\n49,9;6\n38;9'],
+  ['no header and end distances', '2.5 45\n6 49.9\n9 38'],
+  ['no header and the speed first', '45\t2,5\n49,9\t6\n38\t9'],
+  ['no header and three reversed columns', '45;2,5;0\n49,9;6;2,5\n38;9;6'],
+  ['no header and row numbers', '1;0;2,5;45\n2;2,5;6;49,9\n3;6;9;38'],
+  ['no header and a time column', '2,5;45;03:20\n6;49,9;07:32\n9;38;12:16'],
+  ['quoted decimal commas', 'to,speed\n"2,5",45\n6,"49,9"\n9,38'],
+  ['a sep= line', 'sep=:\r\nto:speed\r\n2,5:45\r\n6:49,9\r\n9:38'],
+  ['units in cells', 'km 2,5;45 km/h\nkm 6;49,9km/h\nkm 9;38 kph'],
+  ['metres in the header', 'To (m);Speed\n2500;45\n6000;49,9\n9000;38'],
+  ['grouped metres', 'Bis (m);Schnitt\n2.500;45\n6 000;49,9\n9.000;38'],
+  ['three decimals', 'to;speed\n2,500;45\n6,000;49,9\n9,000;38'],
+  ['units in a second header row', 'To;Speed\nm;km/h\n2500;45\n6000;49,9\n9000;38'],
+  ['spaces and units', 'PR 3\nTo (km) Speed (km/h)\n2,5 km 45\n6 km 49,9\n9 km 38'],
+  ['titles and empty rows', '\ufeffRali de Fafe;;\nPR;3\n\nAté;Média\n2,5;45\n;\n6;49,9\n9;38\n;;'],
+  ['spaces and a unit as a heading', 'From To km/h\n0 2,5 45\n2,5 6 49,9\n6 9 38'],
+  ['a total row', 'Nº;To;Speed\n1;2,5;45\n2;6;49,9\n3;9;38\nTotal;9;44,1'],
+  ['a footer', 'to,speed\n2.5,45\n6,49.9\n9,38\n\nIssued by the club in 2027'],
+  ['a repeated header', 'to;speed\n2,5;45\nto;speed\n6;49,9\n9;38'],
+  ['a finish row', 'from;speed\n0;45\n2,5;49,9\n6;38\n9;Finish'],
+  ['a column of lengths', 'Partial km;Total km;Speed\n2,5;2,5;45\n3,5;6;49,9\n3;9;38'],
+  ['a time column', 'Start time;End km;Average\n0;2,5;45\n200;6;49,9\n452;9;38'],
+  ['a preposition in another heading', 'Nº de nota;Km de fin;Media\n4;2,5;45\n7;6;49,9\n9;9;38'],
+])('a table with %s is read to its last distance', (_, text) => {
+  expect(parseTable(text).rows).toEqual(CLOSED_ROWS);
+});
+
+test.each([
+  ['start distances only', 'from,speed\n0,45\n2.5,49.9\n6,38'],
+  ['no header and distances from 0', '45 0\n49,9 2,5\n38 6'],
+  ['no header and row numbers', '1,0,45\n2,2.5,49.9\n3,6,38'],
+  ['a distance column from 0', 'km;km/h\n0;45\n2,5;49,9\n6;38'],
+  ['an empty last distance', 'from;to;speed\n0;2,5;45\n2,5;6;49,9\n6;;38'],
+  ['a word as the last distance', 'bis;schnitt\n2,5;45\n6;49,9\nZiel;38'],
+])('a table with %s has an open end', (_, text) => {
+  expect(parseTable(text).rows).toEqual(OPEN_ROWS);
+});
+
+test.each([
+  'Average speed;End;Start',
+  'Speed;Stop;Start',
+  'Média;Até;De',
+  'MEDIA;ATE;DESDE',
+  'M\ufffddia (km/h);At\ufffd (km);In\ufffdcio',
+  'Velocità;Al km;Dal km',
+  'Velocidad;Hasta;Desde',
+  'Moyenne imposée;Jusqu’à;À partir de',
+  'Vitesse;\ufffd;De',
+  'Sollschnitt;bis km;ab km',
+  'speed_kmh;toKm;fromKm',
+])('the header %s names the columns', (header) => {
+  expect(parseTable(`${header}\n45;2,5;0\n49,9;6;2,5\n38;9;6`)).toMatchObject({
+    rows: CLOSED_ROWS,
+    hasInferredColumns: false,
+  });
+});
+
+test.each([
+  ['Pause', '30', 30],
+  ['Pause (min)', '1,5', 90],
+  ['Tempo de pausa', '1:15', 75],
+  ['Stop (s)', '20', 20],
+  ['Wait', '2 min', 120],
+])('a pause headed %s of %s is %d s', (heading, cell, expectedPauseS) => {
+  const { rows } = parseTable(`from;speed;${heading}\n0;45;\n2;40;${cell}`);
+  expect(rows.map(({ pauseS }) => pauseS)).toEqual([0, expectedPauseS]);
+});
+
+test.each(['To (miles),Speed\n2,30', 'To,Speed\n2,30 mph', 'All speeds in mph\nTo,Speed\n2,30'])(
+  'the unit named in %j overrides the default',
+  (text) => {
+    expect(parseTable(text, 'km')).toMatchObject({ unit: 'mi', isUnitAssumed: false });
+  },
+);
+
+test('a speed that equals the previous distance is not taken for a start distance', () => {
+  expect(parseTable('42 24 0\n24 41 24\n66 67 41').rows.map(({ speed }) => speed)).toEqual([
+    42, 24, 66,
+  ]);
+});
+
+test('a table that names no unit gets the default', () => {
+  expect(parseTable('to,speed\n2,30', 'mi')).toMatchObject({ unit: 'mi', isUnitAssumed: true });
+});
+
+test.each([
+  ['gapOrOverlap', 3, 'from;to;speed\n0;2;45\n2,5;6;40'],
+  ['gapOrOverlap', 3, '0;2;45\n2;6;40\n5;9;38'],
+  ['nonZeroStart', 1, '1,5;2;45\n2;6;40\n6;9;38'],
+  ['nonZeroStart', 2, 'from;speed\n1,5;45\n4;40'],
+  ['distanceNotIncreasing', 5, 'Title\nfrom;speed\n0;45\n6;40\n4;38'],
+  ['distanceNotIncreasing', 2, 'to;speed\n0;45\n6;40'],
+  ['distanceOutOfRange', 2, 'to km;speed\n12000;45'],
+  ['missingDistance', 2, 'to;speed\n;45\n6;40'],
+  ['missingDistance', 3, 'from;speed\n0;45\n;40\n6;38'],
+  ['missingDistance', 3, 'from;speed\n0;45\n;40'],
+  ['missingSpeed', 3, 'from;speed\n0;45\n6;'],
+  ['speedOutOfRange', 2, 'to;speed\n2;499'],
+  ['speedOutOfRange', 2, 'to;speed\n2;-40'],
+  ['pauseOutOfRange', 2, 'to;speed;pause\n2;40;-5'],
+  ['invalidNumber', 3, 'from;speed\n0;45\n2;4O\n6;38'],
+  ['invalidNumber', 1, 'O;45\n2;40\n6;38'],
+  ['invalidNumber', 3, 'from;speed\n0;45\nPause 30 s\n6;38'],
+  ['invalidNumber', 3, 'from;speed\n0;45\n2.5.1;4O'],
+  ['invalidNumber', 3, 'from;speed\n0;45\nn/a;n/a'],
+  ['cellCountMismatch', 3, 'from,speed\n0,45\n2,5,49,9'],
+  ['cellCountMismatch', 3, 'from,speed,note\n0,45\n2,5,49'],
+  ['cellCountMismatch', 2, '0,45\n2,5,49\n6,38'],
+  ['cellCountMismatch', 2, 'to,speed,note\n2,5,49\n6,38'],
+  ['ambiguousColumns', 1, '1;0;45'],
+  ['ambiguousColumns', 1, '14;14;0\n35;27;14'],
+  ['ambiguousColumns', 1, '12;30\n20;40'],
+  ['ambiguousColumns', 1, '5;30\n4;40\n12;50'],
+  ['ambiguousColumns', 1, '0;45;30\n2;40;0\n6;38;15'],
+  ['ambiguousColumns', 1, '1;0-2,5;45\n2;2,5-6;40'],
+  ['ambiguousNumber', 3, 'from;speed\n0;49,9\n1.234;40'],
+  ['ambiguousNumber', 3, 'from (m);speed\n0;49.9\n1.234;40'],
+  ['ambiguousUnit', 3, 'from;speed\n0;45\n2500;40'],
+  ['ambiguousUnit', 2, 'to;speed\n2,5;45\n6000 m;40'],
+  ['mixedUnits', 1, 'to (km);speed (mph)\n2;30'],
+  ['mixedUnits', 3, 'to;speed\n2 km;45\n6 mi;40'],
+  ['unexpectedUnit', 1, 'to;speed (m/s)\n2;12'],
+  ['unexpectedUnit', 2, 'to;speed\n45 km/h;2 km'],
+  ['duplicateColumn', 1, 'to;speed dry;speed wet\n2;45;40'],
+  ['missingSpeedColumn', 1, 'from;to\n0;20\n20;40'],
+  ['missingDistanceColumn', 1, 'length;speed\n2;45\n3;40'],
+  ['unbalancedQuote', 2, 'to,speed,note\n2,45,"bridge\n6,40,'],
+  ['noRows', null, ''],
+  ['noRows', null, 'from;to;speed'],
+  ['notText', null, 'PK\u0003\u0004\0\0'],
+])('the error is %s in row %p for %j', (cause, rowNumber, text) => {
+  expect(parseSpeedTable(text, 'km')).toMatchObject({ error: { cause, rowNumber } });
+});
+
+function createLongTable(rowCount: number) {
+  return Array.from({ length: rowCount }, (_, rowIndex) => `${rowIndex / 10};40`).join('\n');
+}
+
+test('5,000 rows are accepted', () => {
+  expect(parseTable(createLongTable(5000)).rows).toHaveLength(5000);
+});
+
+test('5,001 rows are refused', () => {
+  expect(parseSpeedTable(createLongTable(5001), 'km')).toMatchObject({
+    error: { cause: 'tooManyRows' },
+  });
+});
+
+test('text over 1 MB is refused', () => {
+  expect(parseSpeedTable('x'.repeat(1_000_001), 'km')).toMatchObject({
+    error: { cause: 'tooLarge' },
+  });
+});
+
+const rowsArbitrary = fc
+  .array(fc.tuple(fc.integer({ min: 1, max: 30_000 }), fc.integer({ min: 1000, max: 12_000 })), {
+    minLength: 1,
+    maxLength: 8,
+  })
+  .map((sections): StageRow[] => {
+    let endM = 0;
+    return sections.map(([lengthM, speedHundredths]) => {
+      endM += lengthM;
+      return { endDistance: endM / 1000, speed: speedHundredths / 100, pauseS: 0 };
+    });
+  });
+
+const layoutArbitrary = fc.record({
+  columns: fc.oneof(
+    fc.shuffledSubarray(['from', 'to', 'speed'] as const, { minLength: 3 }),
+    fc.shuffledSubarray(['to', 'speed'] as const, { minLength: 2 }),
+  ),
+  delimiter: fc.constantFrom(',', ';', '\t', ' '),
+  decimalMark: fc.constantFrom('.', ','),
+});
+
+type Layout = typeof layoutArbitrary extends fc.Arbitrary<infer Value> ? Value : never;
+
+function writeRows(rows: StageRow[], { columns, delimiter, decimalMark }: Layout) {
+  const quote = delimiter === decimalMark ? '"' : '';
+  return rows
+    .map(({ endDistance: to, speed }, rowIndex) => {
+      const values = { from: rows[rowIndex - 1]?.endDistance ?? 0, to, speed };
+      return columns
+        .map((column) => quote + String(values[column]).replace('.', decimalMark) + quote)
+        .join(delimiter);
+    })
+    .join('\n');
+}
+
+test('a table with a header is read back exactly in any layout', () => {
+  fc.assert(
+    fc.property(rowsArbitrary, layoutArbitrary, (rows, layout) => {
+      const text = `${layout.columns.join(layout.delimiter)}\n${writeRows(rows, layout)}`;
+      expect(parseTable(text).rows).toEqual(rows);
+    }),
+  );
+});
+
+test('a table without a header is read back exactly or reported as ambiguous', () => {
+  fc.assert(
+    fc.property(rowsArbitrary, layoutArbitrary, (rows, layout) => {
+      const result = parseSpeedTable(writeRows(rows, layout), 'km');
+      expect([rows, 'ambiguousColumns']).toContainEqual(
+        result.status === 'parsed' ? result.rows : result.error.cause,
+      );
+    }),
+  );
+});
+
+test('any text gives valid rows or an error', () => {
+  const unit = fc.constantFrom(...'0159,.;\t\n\n "-', 'to', 'from', 'speed', 'km', '\ufffd');
+  fc.assert(
+    fc.property(fc.string({ unit, maxLength: 30, size: 'max' }), (text) => {
+      const result = parseSpeedTable(text, 'km');
+      expect(result.status === 'failed' || validateRows(result.rows).firstProblem === null).toBe(
+        true,
+      );
+    }),
+  );
+});
