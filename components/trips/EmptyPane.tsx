@@ -34,5 +34,5 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     padding: spacing.md,
   },
-  text: { textAlign: 'center' },
+  text: { maxWidth: 280, textAlign: 'center' },
 });

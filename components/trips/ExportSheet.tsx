@@ -44,7 +44,7 @@ function ExportForm({ trip: storedTrip, onClose }: ExportSheetProps): ReactEleme
 
   return (
     <>
-      <ScrollView contentContainerStyle={styles.options}>
+      <ScrollView style={styles.scrollView} contentContainerStyle={styles.options}>
         <AppText role="heading" variant="title">
           {t('trips.export.title')}
         </AppText>
@@ -126,6 +126,8 @@ function FormatOption({ name, isSelected, ...touchableProps }: FormatOptionProps
 }
 
 const styles = StyleSheet.create({
+  // Leaves room for a message of two lines on the smallest phone.
+  scrollView: { marginTop: -spacing.tile },
   options: { gap: spacing.sm },
   formats: { flexDirection: 'row', gap: spacing.sm },
   format: { flex: 1, paddingVertical: spacing.sm, paddingHorizontal: 12 },

@@ -4,7 +4,7 @@ import { UNKNOWN_VALUE } from '../../src/core/format/formatter';
 import { spacing, type ColorName } from '../../src/theme';
 import { FitText } from '../ui/FitText';
 
-interface LabeledValueProps {
+export interface LabeledValueProps {
   label: string;
   value: string;
   unit?: string;

@@ -6,7 +6,6 @@ import { formatPath, type Size } from '../../src/core/drawing/path';
 import {
   computeProfile,
   formatProfilePaths,
-  getProfileLengthM,
   type Profile,
   type ProfileKind,
 } from '../../src/core/drawing/profile';
@@ -40,11 +39,10 @@ export function ProfileChart({ trip, track, kind }: ProfileChartProps): ReactEle
   );
 
   if (!profile) {
-    const isTooShort = getProfileLengthM(track) === null;
     return (
       <View style={[styles.empty, { borderColor: colors.border }]}>
         <AppText variant="caption" color="muted" style={styles.emptyText}>
-          {isTooShort ? t('trips.profile.tooShort') : t(`trips.profile.missing.${kind}`)}
+          {t(`trips.profile.missing.${kind}`)}
         </AppText>
       </View>
     );

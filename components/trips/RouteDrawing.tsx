@@ -98,7 +98,7 @@ function RouteSvg({
             </G>
           );
         })}
-      {end && track.length > 1 && (
+      {end && (
         <Rect
           {...outline}
           x={end.x - radius}

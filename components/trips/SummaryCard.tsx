@@ -15,7 +15,7 @@ import { useSafeWindow } from '../../src/hooks/useSafeWindow';
 import { useServices } from '../../src/hooks/useServices';
 import { spacing } from '../../src/theme';
 import { Card } from '../ui/Card';
-import { LabeledValue } from './LabeledValue';
+import { LabeledValue, type LabeledValueProps } from './LabeledValue';
 
 /** Advances once a second while `trip` is open. */
 function useEndTimeMs(trip: TripSummary): number {
@@ -36,69 +36,69 @@ export function SummaryCard({ trip: storedTrip }: { trip: TripSummary }): ReactE
   const trip = useLiveTrip(storedTrip);
   const statistics = computeTripStatistics(trip, useEndTimeMs(trip));
 
-  const renderValue = (
-    name: string,
-    label: string,
-    value: string,
-    symbol?: string,
-  ): ReactElement => (
-    <LabeledValue
-      testID={`summary-${name}`}
-      label={label}
-      value={value}
-      unit={symbol}
-      color={name === 'distance' ? 'accent' : 'text'}
-      isLarge={isLarge}
-    />
-  );
+  const rows: (LabeledValueProps & { id: string })[][] = [
+    [
+      {
+        id: 'distance',
+        label: t('trips.summary.distance'),
+        value: formatDistance(getTripDistanceM(trip)),
+        unit,
+        color: 'accent',
+      },
+      {
+        id: 'duration',
+        label: t('trips.summary.duration'),
+        value: formatDuration(statistics.durationMs),
+      },
+      {
+        id: 'moving-time',
+        label: t('trips.summary.movingTime'),
+        value: formatDuration(trip.movingTimeS * 1000),
+      },
+      {
+        id: 'max-speed',
+        label: t('trips.summary.maxSpeed'),
+        value: formatSpeed(trip.maxSpeedMps),
+        unit: speedSymbol,
+      },
+    ],
+    [
+      {
+        id: 'moving-average',
+        label: t('trips.summary.movingAverage'),
+        value: formatSpeed(statistics.movingAverageMps),
+        unit: speedSymbol,
+      },
+      {
+        id: 'overall-average',
+        label: t('trips.summary.overallAverage'),
+        value: formatSpeed(statistics.overallAverageMps),
+        unit: speedSymbol,
+      },
+      {
+        id: 'ascent',
+        label: t('common.tile.ascent'),
+        value: formatHeight(trip.ascentM),
+        unit: heightSymbol,
+      },
+      {
+        id: 'descent',
+        label: t('common.tile.descent'),
+        value: formatHeight(trip.descentM),
+        unit: heightSymbol,
+      },
+    ],
+  ];
 
   return (
     <Card style={isLarge ? styles.largeCard : styles.card}>
-      <View style={styles.row}>
-        {renderValue(
-          'distance',
-          t('trips.summary.distance'),
-          formatDistance(getTripDistanceM(trip)),
-          unit,
-        )}
-        {renderValue(
-          'duration',
-          t('trips.summary.duration'),
-          formatDuration(statistics.durationMs),
-        )}
-        {renderValue(
-          'moving-time',
-          t('trips.summary.movingTime'),
-          formatDuration(trip.movingTimeS * 1000),
-        )}
-        {renderValue(
-          'max-speed',
-          t('trips.summary.maxSpeed'),
-          formatSpeed(trip.maxSpeedMps),
-          speedSymbol,
-        )}
-      </View>
-      <View style={styles.row}>
-        {renderValue(
-          'moving-average',
-          t('trips.summary.movingAverage'),
-          formatSpeed(statistics.movingAverageMps),
-          speedSymbol,
-        )}
-        {renderValue(
-          'overall-average',
-          t('trips.summary.overallAverage'),
-          formatSpeed(statistics.overallAverageMps),
-          speedSymbol,
-        )}
-        {renderValue('ascent', t('common.tile.ascent'), formatHeight(trip.ascentM), heightSymbol)}
-        {renderValue(
-          'descent',
-          t('common.tile.descent'),
-          formatHeight(trip.descentM),
-          heightSymbol,
-        )}
-      </View>
+      {rows.map((cells, rowIndex) => (
+        <View key={rowIndex} style={styles.row}>
+          {cells.map(({ id, ...cell }) => (
+            <LabeledValue key={id} testID={`summary-${id}`} isLarge={isLarge} {...cell} />
+          ))}
+        </View>
+      ))}
     </Card>
   );
 }

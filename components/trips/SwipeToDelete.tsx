@@ -1,4 +1,4 @@
-import { useLayoutEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { useLayoutEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, StyleSheet } from 'react-native';
 import { Swipeable } from 'react-native-gesture-handler';
@@ -12,7 +12,8 @@ interface SwipeToDeleteProps {
   itemId: string;
   isEnabled: boolean;
   onDelete: () => void;
-  children: ReactNode;
+  /** `isSwiped` is true from the start of a swipe until the row has closed again. */
+  children: (isSwiped: boolean) => ReactNode;
 }
 
 /**
@@ -27,7 +28,14 @@ export function SwipeToDelete({
 }: SwipeToDeleteProps): ReactElement {
   const { t } = useTranslation();
   const swipeable = useRef<Swipeable>(null);
-  useLayoutEffect(() => swipeable.current?.reset(), [itemId]);
+  const [isSwiped, setIsSwiped] = useState(false);
+  useLayoutEffect(() => {
+    const row = swipeable.current;
+    return () => {
+      row?.reset();
+      setIsSwiped(false);
+    };
+  }, [itemId]);
 
   function pressDelete(): void {
     swipeable.current?.close();
@@ -57,9 +65,11 @@ export function SwipeToDelete({
       ref={swipeable}
       enabled={isEnabled}
       overshootRight={false}
+      onSwipeableOpenStartDrag={() => setIsSwiped(true)}
+      onSwipeableClose={() => setIsSwiped(false)}
       renderRightActions={isEnabled ? renderButton : undefined}
     >
-      {children}
+      {children(isSwiped)}
     </Swipeable>
   );
 }

@@ -1,10 +1,16 @@
 import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { PROFILE_KINDS, type ProfileKind } from '../../src/core/drawing/profile';
+import {
+  isLongEnoughToDraw,
+  PROFILE_KINDS,
+  type ProfileKind,
+} from '../../src/core/drawing/profile';
+import type { Position } from '../../src/core/geo/geodesic';
 import type { TripSummary } from '../../src/core/trip/summary';
 import type { SampledPoint } from '../../src/core/trip/trackSample';
 import type { Waypoint } from '../../src/core/trip/waypoint';
+import { usePositionText } from '../../src/hooks/usePositionText';
 import { useSafeWindow } from '../../src/hooks/useSafeWindow';
 import { useServices } from '../../src/hooks/useServices';
 import { useTripQuery } from '../../src/hooks/useTripQuery';
@@ -31,22 +37,34 @@ export function TrackCharts({ trip, waypoints }: TrackChartsProps): ReactElement
   const { isLarge } = useSafeWindow();
   const query = useTripQuery(useCallback(() => trips.loadTrackSample(trip.id), [trips, trip.id]));
 
-  if (query.status === 'ready' && query.data.length > 0) {
+  if (query.status === 'ready' && isLongEnoughToDraw(query.data)) {
     const Charts = isLarge ? TabletCharts : PhoneCharts;
     return <Charts trip={trip} waypoints={waypoints} track={query.data} />;
   }
+  const firstPoint = query.status === 'ready' ? query.data[0] : undefined;
   return (
     <Card style={styles.flexible}>
       {query.status === 'loading' && <LoadingView />}
       {query.status === 'failed' && <LoadFailedView onRetry={query.reload} />}
-      {query.status === 'ready' && (
-        <EmptyPane
-          icon="analytics-outline"
-          title={t('trips.route.emptyTitle')}
-          body={t('trips.route.emptyBody')}
-        />
-      )}
+      {query.status === 'ready' &&
+        (firstPoint ? (
+          <StationaryPane position={firstPoint} />
+        ) : (
+          <EmptyPane
+            icon="analytics-outline"
+            title={t('trips.route.emptyTitle')}
+            body={t('trips.route.emptyBody')}
+          />
+        ))}
     </Card>
+  );
+}
+
+function StationaryPane({ position }: { position: Position }): ReactElement {
+  const { t } = useTranslation();
+  const positionText = usePositionText(position);
+  return (
+    <EmptyPane icon="location-outline" title={t('trips.route.stationary')} body={positionText} />
   );
 }
 

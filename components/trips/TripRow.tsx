@@ -58,35 +58,39 @@ export function TripRow({ trip: storedTrip, onOpen, onDelete }: TripRowProps): R
 
   return (
     <SwipeToDelete itemId={trip.id} isEnabled={canDelete} onDelete={onDelete}>
-      <TouchableCard
-        testID="trip-row"
-        accessibilityActions={canDelete ? [{ name: 'delete', label: t('trips.delete.label') }] : []}
-        onAccessibilityAction={onDelete}
-        onPress={onOpen}
-        style={styles.row}
-      >
-        <RouteThumbnail
-          positions={trip.outline}
-          width={isLarge ? 96 : 76}
-          height={isLarge ? 104 : 64}
-        />
-        <View style={styles.text}>
-          <View style={styles.titleRow}>
-            <AppText testID="user-text" variant="strong" numberOfLines={1} style={styles.name}>
-              {trip.name}
+      {(isSwiped) => (
+        <TouchableCard
+          testID="trip-row"
+          accessibilityActions={
+            canDelete ? [{ name: 'delete', label: t('trips.delete.label') }] : []
+          }
+          onAccessibilityAction={onDelete}
+          onPress={isSwiped ? undefined : onOpen}
+          style={styles.row}
+        >
+          <RouteThumbnail
+            positions={trip.outline}
+            width={isLarge ? 96 : 76}
+            height={isLarge ? 104 : 64}
+          />
+          <View style={styles.text}>
+            <View style={styles.titleRow}>
+              <AppText testID="user-text" variant="strong" numberOfLines={1} style={styles.name}>
+                {trip.name}
+              </AppText>
+              <TripStatusBadge trip={trip} />
+            </View>
+            <AppText variant="caption" color="muted" style={styles.details}>
+              {joinDetails(details)}
             </AppText>
-            <TripStatusBadge trip={trip} />
           </View>
-          <AppText variant="caption" color="muted" style={styles.details}>
-            {joinDetails(details)}
+          <AppText variant="number" style={styles.distance}>
+            {distance}
+            <AppText variant="caption" color="muted">{`  ${unit}`}</AppText>
           </AppText>
-        </View>
-        <AppText variant="number" style={styles.distance}>
-          {distance}
-          <AppText variant="caption" color="muted">{`  ${unit}`}</AppText>
-        </AppText>
-        <Icon name="chevron-forward" size={18} color="muted" />
-      </TouchableCard>
+          <Icon name="chevron-forward" size={18} color="muted" />
+        </TouchableCard>
+      )}
     </SwipeToDelete>
   );
 }

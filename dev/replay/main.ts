@@ -2,7 +2,8 @@ import { parseArgs } from 'node:util';
 import { replayTrack, type ReplayOptions } from './replayTrack';
 import { readTrackFile } from './trackFile';
 
-const USAGE = 'Usage: npm run --silent replay -- [--sample-interval-ms N] TRACK.json...';
+const USAGE =
+  'Usage: npm run --silent replay -- [--output-directory DIR] [--sample-interval-ms N] TRACK.json...';
 
 function parseSampleInterval(text: string | undefined): number | undefined {
   if (text === undefined) return undefined;
@@ -15,10 +16,11 @@ function parseSampleInterval(text: string | undefined): number | undefined {
 async function runReplay(): Promise<void> {
   const { values, positionals: trackPaths } = parseArgs({
     allowPositionals: true,
-    options: { 'sample-interval-ms': { type: 'string' } },
+    options: { 'output-directory': { type: 'string' }, 'sample-interval-ms': { type: 'string' } },
   });
   if (trackPaths.length === 0) throw new Error(USAGE);
   const options: ReplayOptions = {
+    outputDirectory: values['output-directory'],
     sampleIntervalMs: parseSampleInterval(values['sample-interval-ms']),
   };
   for (const path of trackPaths) {

@@ -3,9 +3,13 @@ import { getReadingM } from '../../src/core/trip/counter';
 import { createServices, type Services } from '../../src/services/createServices';
 import { createFakePlatform } from '../fakes/fakePlatform';
 import { connectToSqlJs, createSqlJsDatabase } from '../fakes/sqlJsConnection';
+import { createDirectoryExportFiles } from './directoryExportFiles';
+import { addTrackWaypoint, exportTrip } from './replayExport';
 import type { Track } from './trackFile';
 
 export interface ReplayOptions {
+  /** Receives the trip's GPX and KML files, with the track's waypoints. */
+  outputDirectory?: string;
   sampleIntervalMs?: number;
 }
 
@@ -38,47 +42,74 @@ function summarizeTrip(services: Services): object {
   };
 }
 
-/** Feeds `track` to the app's services, on a clock that follows the newest timestamp. */
-export async function replayTrack(track: Track, options: ReplayOptions): Promise<object> {
-  let nowMs = track.fixes.find((fix) => Number.isFinite(fix.timestampMs))?.timestampMs ?? 0;
-  const platform = createFakePlatform(connectToSqlJs(await createSqlJsDatabase()));
-  const services = createServices({ ...platform, getNowMs: () => nowMs });
-  await services.start();
+async function recordTrack(
+  services: Services,
+  clock: { nowMs: number },
+  track: Track,
+  options: ReplayOptions,
+): Promise<object> {
   services.recording.startRecording();
 
   const samples: Sample[] = [];
-  let nextSampleMs = nowMs;
+  let nextSampleMs = clock.nowMs;
   function sampleReadingsBefore(endMs: number): void {
     if (options.sampleIntervalMs === undefined) return;
     for (; nextSampleMs < endMs; nextSampleMs += options.sampleIntervalMs) {
-      nowMs = nextSampleMs;
+      clock.nowMs = nextSampleMs;
       services.readings.refreshReadings();
       samples.push({
-        timestampMs: nowMs,
+        timestampMs: clock.nowMs,
         totalDistanceM: services.stores.readings.getState().totalM,
       });
     }
   }
 
   const totalDistancesM: number[] = [];
-  for (const fix of track.fixes) {
-    if (fix.timestampMs > nowMs) {
+  const waypoints = options.outputDirectory === undefined ? [] : track.waypoints;
+  for (const [fixIndex, fix] of track.fixes.entries()) {
+    if (fix.timestampMs > clock.nowMs) {
       sampleReadingsBefore(fix.timestampMs);
-      nowMs = fix.timestampMs;
+      clock.nowMs = fix.timestampMs;
     }
     await services.recording.handleFixes([fix]);
     totalDistancesM.push(getMeasuredTotalM(services));
+    for (const waypoint of waypoints) {
+      if (waypoint.fixIndex === fixIndex) await addTrackWaypoint(services, waypoint);
+    }
   }
-  sampleReadingsBefore(nowMs + 1);
+  sampleReadingsBefore(clock.nowMs + 1);
 
-  const result = {
+  return {
     name: track.name,
     ...summarizeTrip(services),
     totalDistancesM,
     ...(options.sampleIntervalMs !== undefined && { samples }),
   };
-  services.dispose();
-  const [error] = platform.state.loggedErrors;
-  if (error) throw error;
-  return result;
+}
+
+/** Feeds `track` to the app's services, on a clock that follows the newest timestamp. */
+export async function replayTrack(track: Track, options: ReplayOptions): Promise<object> {
+  const clock = {
+    nowMs: track.fixes.find((fix) => Number.isFinite(fix.timestampMs))?.timestampMs ?? 0,
+  };
+  const platform = createFakePlatform(connectToSqlJs(await createSqlJsDatabase()));
+  const files =
+    options.outputDirectory === undefined
+      ? null
+      : createDirectoryExportFiles(options.outputDirectory);
+  const services = createServices({
+    ...platform,
+    exportFiles: files ?? platform.exportFiles,
+    getNowMs: () => clock.nowMs,
+  });
+  try {
+    await services.start();
+    const result = await recordTrack(services, clock, track, options);
+    if (files) await exportTrip(services, track.name);
+    const [error] = platform.state.loggedErrors;
+    if (error) throw error;
+    return files ? { ...result, filePaths: files.sharedPaths } : result;
+  } finally {
+    services.dispose();
+  }
 }

@@ -35,9 +35,18 @@ const trackSchema = v.object({
 
 export type Track = v.InferOutput<typeof trackSchema>;
 
+function hasValidFixIndexes({ fixes, waypoints }: Track): boolean {
+  return waypoints.every(({ fixIndex }) => fixIndex >= 0 && fixIndex < fixes.length);
+}
+
 export function readTrackFile(path: string): Track {
   const result = v.safeParse(
-    v.pipe(v.string(), v.parseJson(), trackSchema),
+    v.pipe(
+      v.string(),
+      v.parseJson(),
+      trackSchema,
+      v.check(hasValidFixIndexes, 'Every waypoint needs a fixIndex from 0 to fixes.length - 1'),
+    ),
     readFileSync(path, 'utf8'),
   );
   if (result.success) return result.output;

@@ -1,8 +1,8 @@
 import type { Services } from '../../src/services/createServices';
 import { insertSimulatedTrip, type TripPlan } from './simulatedTrip';
 
-/** Sparse fixes keep the samples quick to store. */
-const FIX_INTERVAL_S = 11;
+/** Few points keep the samples quick to store. */
+const LOG_INTERVAL_S = 10;
 
 interface SampleTrip extends Omit<TripPlan, 'startedAtMs' | 'fixCount'> {
   ageDays: number;
@@ -56,8 +56,8 @@ export async function addSampleTrips(services: Services): Promise<void> {
     await insertSimulatedTrip(services, {
       ...plan,
       startedAtMs: start.setHours(0, startMinuteOfDay, 0, 0),
-      fixIntervalS: FIX_INTERVAL_S,
-      fixCount: Math.round((durationMin * 60) / FIX_INTERVAL_S),
+      logIntervalS: LOG_INTERVAL_S,
+      fixCount: durationMin * 60,
     });
   }
 }

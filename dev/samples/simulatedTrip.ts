@@ -13,9 +13,8 @@ import type { ServiceContext } from '../../src/services/context';
 import { createVehicle, getTouringSpeedMps, type VehicleOptions } from '../simulation/vehicle';
 
 const ACCURACY_FILTER_M = 20;
-const TRIP_OPTIONS = { logIntervalS: 1, rallyClockOffsetMs: 0 };
 
-export interface DrivePlan extends VehicleOptions {
+interface DrivePlan extends VehicleOptions {
   startedAtMs: number;
   fixCount: number;
   fixIntervalS?: number;
@@ -24,6 +23,7 @@ export interface DrivePlan extends VehicleOptions {
 
 export interface TripPlan extends DrivePlan {
   name: string;
+  logIntervalS?: number;
   /** One waypoint per text, evenly spaced in time. */
   waypointTexts?: readonly string[];
 }
@@ -63,23 +63,29 @@ export function insertSimulatedTrip(
   { database, platform }: ServiceContext,
   plan: TripPlan,
 ): Promise<string> {
-  const { name, startedAtMs, fixCount, waypointTexts = [] } = plan;
+  const { name, startedAtMs, fixCount, logIntervalS = 1, waypointTexts = [] } = plan;
+  const options = { logIntervalS, rallyClockOffsetMs: 0 };
   const waypointStride = fixCount / (waypointTexts.length + 1);
   return database.write(async (connection) => {
     const id = platform.createId();
     let trip = startTrip(IDLE_TRIP, { id, initialName: name, startedAtMs, calibrationFactor: 1 });
     let receiver = INITIAL_RECEIVER;
+    let receivedCount = 0;
     let waypointCount = 0;
     await saveTrip(connection, trip);
 
     for (const fix of generateFixes(plan)) {
       const received = receiveFixes(receiver, [fix], fix.timestampMs, ACCURACY_FILTER_M);
       receiver = received.receiver;
-      for (const step of received.steps) trip = advanceTrip(trip, step, TRIP_OPTIONS);
-      if (!trip.trackTail) continue;
-      const { point } = trip.trackTail;
-      await saveTrackPoint(connection, id, point);
-      if (point.pointIndex >= (waypointCount + 1) * waypointStride) {
+      for (const step of received.steps) trip = advanceTrip(trip, step, options);
+      receivedCount++;
+      if (trip.trackTail && (!trip.trackTail.isProvisional || receivedCount === fixCount)) {
+        await saveTrackPoint(connection, id, trip.trackTail.point);
+      }
+      if (
+        receivedCount > (waypointCount + 1) * waypointStride &&
+        waypointCount < waypointTexts.length
+      ) {
         await insertWaypoint(connection, createWaypoint(trip, fix, waypointTexts, waypointCount++));
       }
     }

@@ -9,10 +9,10 @@ const BIN_COUNT = 120;
 /** Keeps a level road from being drawn as hills. */
 const MIN_ALTITUDE_SPAN_M = 20;
 const MIN_SPEED_SPAN_MPS = 1;
-/** A shorter trip reads 0.00. */
-const MIN_PROFILE_LENGTH_M = 10;
+/** The counters' last digit. A shorter track is the noise of a parked car. */
+const MIN_LENGTH_M = 10;
 
-export type ProfileSample = Pick<TrackPoint, 'drivenM' | 'altM' | 'speedMps'>;
+type ProfileSample = Pick<TrackPoint, 'drivenM' | 'altM' | 'speedMps'>;
 
 export interface Profile {
   /** `x` is the fraction of the trip's distance, and `y` the fraction of `valueRange`. */
@@ -23,9 +23,8 @@ export interface Profile {
   lengthM: number;
 }
 
-export function getProfileLengthM(track: readonly ProfileSample[]): number | null {
-  const lengthM = track.at(-1)?.drivenM ?? 0;
-  return lengthM < MIN_PROFILE_LENGTH_M ? null : lengthM;
+export function isLongEnoughToDraw(track: readonly ProfileSample[]): boolean {
+  return (track.at(-1)?.drivenM ?? 0) >= MIN_LENGTH_M;
 }
 
 /** Null if the trip is too short, or has too few known values, for a line. */
@@ -34,8 +33,8 @@ export function computeProfile(
   kind: ProfileKind,
   maxSpeedMps: number,
 ): Profile | null {
-  const lengthM = getProfileLengthM(track);
-  if (lengthM === null) return null;
+  if (!isLongEnoughToDraw(track)) return null;
+  const lengthM = track.at(-1)?.drivenM ?? 0;
   const samples = track.flatMap(({ drivenM, altM, speedMps }) => {
     const value = kind === 'altitude' ? altM : speedMps;
     return value === null ? [] : [{ x: drivenM / lengthM, y: value }];

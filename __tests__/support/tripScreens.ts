@@ -1,0 +1,37 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import type { TripPlan } from '../../dev/samples/simulatedTrip';
+import { launchApp, openScreen, press, settle, type RunningApp } from './app';
+import type { DeviceOptions } from './device';
+import { addTrip } from './trips';
+
+export async function pressRow(testId: 'trip-row' | 'waypoint-row', rowIndex = 0) {
+  fireEvent.press(screen.getAllByTestId(testId)[rowIndex]!);
+  await settle();
+}
+
+/** The app on the Trips screen, with one stored trip. */
+export async function launchTripsScreen(plan?: Partial<TripPlan>, options?: DeviceOptions) {
+  const app = await launchApp(options);
+  await act(() => addTrip(app.services, plan));
+  await openScreen('Trips');
+  return app;
+}
+
+export async function launchTripDetail(plan?: Partial<TripPlan>, options?: DeviceOptions) {
+  const app = await launchTripsScreen(plan, options);
+  await pressRow('trip-row');
+  return app;
+}
+
+/** Finishes the recording trip on the dashboard, which opens Trip detail. */
+export async function finishTrip(app: RunningApp) {
+  await press('Pause');
+  await press(/^Finish/);
+  await press(/^Finish/);
+  await app.wait(0);
+}
+
+export async function saveText(inputLabel: string, text: string) {
+  fireEvent.changeText(screen.getByLabelText(inputLabel), text);
+  await press('Save');
+}
