@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { computeRunStatistics, downsampleDeviations } from '../../src/core/regularity/runReview';
 
 function createSamples(...points: [distanceM: number, deviationS: number][]) {

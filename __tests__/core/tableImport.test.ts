@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import type { StageRow } from '../../src/core/regularity/stage';
 import { validateRows } from '../../src/core/regularity/stageValidation';
 import { parseSpeedTable } from '../../src/core/tableImport/parseSpeedTable';
@@ -186,16 +186,22 @@ const rowsArbitrary = fc
     });
   });
 
-const layoutArbitrary = fc.record({
+type ColumnName = 'from' | 'to' | 'speed';
+
+interface Layout {
+  columns: ColumnName[];
+  delimiter: string;
+  decimalMark: string;
+}
+
+const layoutArbitrary: fc.Arbitrary<Layout> = fc.record({
   columns: fc.oneof(
-    fc.shuffledSubarray(['from', 'to', 'speed'] as const, { minLength: 3 }),
-    fc.shuffledSubarray(['to', 'speed'] as const, { minLength: 2 }),
+    fc.shuffledSubarray<ColumnName>(['from', 'to', 'speed'], { minLength: 3 }),
+    fc.shuffledSubarray<ColumnName>(['to', 'speed'], { minLength: 2 }),
   ),
   delimiter: fc.constantFrom(',', ';', '\t', ' '),
   decimalMark: fc.constantFrom('.', ','),
 });
-
-type Layout = typeof layoutArbitrary extends fc.Arbitrary<infer Value> ? Value : never;
 
 function writeRows(rows: StageRow[], { columns, delimiter, decimalMark }: Layout) {
   const quote = delimiter === decimalMark ? '"' : '';

@@ -11,7 +11,7 @@ const MIN_TICK_SPACING = 80;
 const MIN_MARK_SPACING = 4;
 const LABEL_WIDTH = 40;
 
-export interface ChartLayout {
+interface ChartLayout {
   plot: { left: number; right: number; top: number; bottom: number };
   /** The vertical axis runs from −`limitS` to +`limitS`. */
   limitS: number;

@@ -4,7 +4,7 @@ import { createWordMatcher, splitWords } from './words';
 /** `distance` is a column that does not say whether a row begins or ends there. */
 export type ColumnRole = 'from' | 'to' | 'distance' | 'speed' | 'pause';
 
-export interface Heading {
+interface Heading {
   role: ColumnRole | null;
   unit: CellUnit | null;
 }

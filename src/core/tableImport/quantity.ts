@@ -18,7 +18,7 @@ const UNIT_MATCHERS = [
 export type CellUnit = (typeof UNIT_MATCHERS)[number][0];
 
 /** A number whose decimal mark has not been decided yet. */
-export interface Quantity {
+interface Quantity {
   /** An optional minus sign, digits, points and commas. */
   numberText: string;
   unit: CellUnit | null;
