@@ -1,4 +1,6 @@
+import { expect } from '@playwright/test';
 import { TILE_IDS } from '../../src/core/settings/tiles';
+import { createPreview, test } from '../support/preview';
 import { defineTour } from '../support/tour';
 
 defineTour(
@@ -90,3 +92,14 @@ defineTour(
   },
   { scalesFonts: false },
 );
+
+test('at 800×360 the partial’s digits are a quarter of the screen’s height', async ({ page }) => {
+  await createPreview(page).open();
+  const digitHeight = await page.getByTestId('partial-value').evaluate((element) => {
+    const { fontSize, fontFamily } = getComputedStyle(element);
+    const context = document.createElement('canvas').getContext('2d')!;
+    context.font = `${fontSize} ${fontFamily}`;
+    return context.measureText('1').actualBoundingBoxAscent;
+  });
+  expect(digitHeight).toBeGreaterThanOrEqual(90);
+});
