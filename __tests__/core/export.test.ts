@@ -3,7 +3,12 @@ import type { ExportPoint } from '../../src/core/export/exportFormat';
 import { createFileName } from '../../src/core/export/fileName';
 import { EXPORT_FORMAT_NAMES, EXPORT_FORMATS } from '../../src/core/export/formats';
 import { createTrackSerializer } from '../../src/core/export/trackSerializer';
-import { formatAltitude, formatLatitude, formatLongitude } from '../../src/core/export/xml';
+import {
+  formatAltitude,
+  formatLatitude,
+  formatLongitude,
+  formatTimestamp,
+} from '../../src/core/export/xml';
 import { parseExport } from '../support/trips';
 
 const POINT: ExportPoint = { lat: 41, lon: -8, altM: 620, timestampMs: 0, segmentIndex: 0 };
@@ -97,6 +102,17 @@ test('a KML segment of one point repeats it, because a LineString needs two', ()
   const serializer = createTrackSerializer(EXPORT_FORMATS.kml, 'Trip');
   const text = serializer.serializePage([POINT]) + serializer.serializeEnd();
   expect(text).toContain('-8.0000000,41.0000000,620.0\n'.repeat(2));
+});
+
+test('timestamps equal toISOString, within a minute and across minutes', () => {
+  const offsetsMs = fc.array(fc.double({ min: 0, max: 150_000, noNaN: true }));
+  fc.assert(
+    fc.property(fc.integer({ min: 0, max: 4e12 }), offsetsMs, (startMs, offsets) => {
+      for (const timestampMs of offsets.map((offsetMs) => startMs + offsetMs)) {
+        expect(formatTimestamp(timestampMs)).toBe(new Date(timestampMs).toISOString());
+      }
+    }),
+  );
 });
 
 test('a tiny latitude has no exponent', () => {

@@ -1,5 +1,6 @@
 import { gpx, kml } from '@tmcw/togeojson';
 import { DOMParser, onWarningStopParsing } from '@xmldom/xmldom';
+import type { FeatureCollection, Geometry } from 'geojson';
 import { insertSimulatedTrip, type TripPlan } from '../../dev/samples/simulatedTrip';
 import type { ExportFormatName } from '../../src/core/export/formats';
 import type { Services } from '../../src/services/createServices';
@@ -11,7 +12,8 @@ export function parseExport(formatName: ExportFormatName, text: string) {
     text,
     'text/xml',
   );
-  const { features } = formatName === 'gpx' ? gpx(document) : kml(document);
+  const { features }: FeatureCollection<Geometry | null> =
+    formatName === 'gpx' ? gpx(document) : kml(document);
   const tracks = features.filter(({ geometry }) => geometry?.type !== 'Point');
   return {
     document,

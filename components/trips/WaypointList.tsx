@@ -66,5 +66,5 @@ const styles = StyleSheet.create({
   pane: { flex: 1 },
   // Lays the nested card's border over the pane's.
   stageRuns: { marginTop: -1, marginHorizontal: -1 },
-  heading: { padding: 12, paddingLeft: spacing.md },
+  heading: { padding: spacing.sm + spacing.xs },
 });

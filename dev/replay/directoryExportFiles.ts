@@ -10,7 +10,7 @@ import {
 import { join, parse } from 'node:path';
 import type { ExportFile, ExportFiles } from '../../src/platform/exportFiles';
 
-export interface DirectoryExportFiles extends ExportFiles {
+interface DirectoryExportFiles extends ExportFiles {
   sharedPaths: string[];
 }
 

@@ -22,13 +22,24 @@ async function swipeRow(preview: Preview, name: string) {
 }
 
 defineTour('The trips list', async (preview, inspect) => {
-  const { t, press } = preview;
+  const { page, t, press } = preview;
   await preview.open();
   await preview.openScreen('trips');
   await inspect('trips-empty');
 
   await press(t('common.goToDashboard'));
   await press(t('dashboard.start'));
+  await page.evaluate(() =>
+    etapaDev.services.recording.startStage(
+      {
+        id: 'stage',
+        name: 'Fafe 1',
+        unit: 'km',
+        rows: [{ endDistance: 0.5, speed: 80, pauseS: 0 }],
+      },
+      { clock: 'phone', timeMs: Date.now() },
+    ),
+  );
   await preview.drive(600);
   await preview.pressDevControl('Add trips');
   await preview.openScreen('trips');

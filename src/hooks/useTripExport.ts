@@ -3,7 +3,7 @@ import type { ExportOptions } from '../services/trips/exportChunks';
 import type { ExportFailure } from '../services/trips/exportService';
 import { useServices } from './useServices';
 
-export type ExportState =
+type ExportState =
   | { status: 'idle' }
   | { status: 'running'; percent: number }
   | { status: 'failed'; failure: ExportFailure };

@@ -4,7 +4,7 @@ import { findRange, formatPath, type Point, type Size } from './path';
 /** About 100 m, so that the position noise of a parked car is not enlarged to fill the box. */
 const MIN_SPAN_DEG = 0.0009;
 
-export type ProjectPosition = (position: Position) => Point;
+type ProjectPosition = (position: Position) => Point;
 
 /**
  * An equirectangular projection, north up, that centers `positions` in `size` and keeps `padding`

@@ -1,7 +1,7 @@
 import type { ExportFormat, ExportPoint } from './exportFormat';
 
 /** Turns consecutive pages of a track into text. A segment may span pages. */
-export interface TrackSerializer {
+interface TrackSerializer {
   serializePage(points: readonly ExportPoint[]): string;
   /** Closes the last segment and the track. */
   serializeEnd(): string;

@@ -39,6 +39,15 @@ export function formatAltitude(altM: number | null): string | null {
   return altM === null || Math.abs(altM) >= MIN_EXPONENT_MAGNITUDE ? null : altM.toFixed(1);
 }
 
+const MS_PER_MINUTE = 60_000;
+let lastMinute = { startMs: NaN, prefix: '' };
+
+/** Equals `toISOString()`, which is slow, and so runs once per minute of the track. */
 export function formatTimestamp(timestampMs: number): string {
-  return new Date(timestampMs).toISOString();
+  const startMs = Math.floor(timestampMs / MS_PER_MINUTE) * MS_PER_MINUTE;
+  if (startMs !== lastMinute.startMs) {
+    lastMinute = { startMs, prefix: new Date(startMs).toISOString().slice(0, -'00.000Z'.length) };
+  }
+  const digits = String(Math.floor(timestampMs) - startMs).padStart(5, '0');
+  return `${lastMinute.prefix}${digits.slice(0, 2)}.${digits.slice(2)}Z`;
 }

@@ -23,7 +23,7 @@ export interface TripSummary {
   outline: readonly Position[];
 }
 
-export interface TripStatistics {
+interface TripStatistics {
   durationMs: number;
   movingAverageMps: number | null;
   overallAverageMps: number | null;

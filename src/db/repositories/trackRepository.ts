@@ -18,18 +18,39 @@ export function listPointsByIndex(
   );
 }
 
-/** `endIndex` is exclusive. */
-export function listPointRange(
+type PointTuple = [
+  segmentIndex: number,
+  timestampMs: number,
+  lat: number,
+  lon: number,
+  altM: number | null,
+];
+
+/**
+ * `endIndex` is exclusive. The range is read as one JSON value, which takes half the time of
+ * passing each column of each row from SQLite to JavaScript.
+ */
+export async function listPointRange(
   connection: SqlConnection,
   tripId: string,
   startIndex: number,
   endIndex: number,
 ): Promise<ExportPoint[]> {
-  return connection.getAll(
-    `SELECT segment_index AS segmentIndex, timestamp_ms AS timestampMs, lat, lon, alt_m AS altM
-     FROM track_points
-     WHERE trip_id = ? AND point_index >= ? AND point_index < ?
-     ORDER BY point_index`,
+  const rows = await connection.getAll<{ points: string }>(
+    `SELECT json_group_array(json_array(segment_index, timestamp_ms, lat, lon, alt_m)) AS points
+     FROM (
+       SELECT * FROM track_points
+       WHERE trip_id = ? AND point_index >= ? AND point_index < ?
+       ORDER BY point_index
+     )`,
     [tripId, startIndex, endIndex],
   );
+  const tuples = JSON.parse(rows[0]?.points ?? '[]') as PointTuple[];
+  return tuples.map(([segmentIndex, timestampMs, lat, lon, altM]) => ({
+    segmentIndex,
+    timestampMs,
+    lat,
+    lon,
+    altM,
+  }));
 }

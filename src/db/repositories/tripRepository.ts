@@ -13,7 +13,13 @@ const SELECT_TRIPS = `
   FROM trips`;
 
 function parseTripRow(row: TripRow): TripSummary {
-  return { ...row, outline: (JSON.parse(row.outline) as Outline).positions };
+  return {
+    ...row,
+    // Parsed on access, because a long list draws only the outlines of its visible rows.
+    get outline() {
+      return (JSON.parse(row.outline) as Outline).positions;
+    },
+  };
 }
 
 /** The open trip first, then the newest. */

@@ -9,7 +9,7 @@ import { listWaypoints } from '../../db/repositories/waypointRepository';
 import type { ServiceContext } from '../context';
 
 /** Small enough that fixes and taps are handled between two pages without a visible delay. */
-const POINT_PAGE_SIZE = 1000;
+export const POINT_PAGE_SIZE = 1000;
 const WAYPOINT_PAGE_SIZE = 200;
 
 export interface ExportOptions {
@@ -18,7 +18,7 @@ export interface ExportOptions {
   includesWaypoints: boolean;
 }
 
-export interface ExportChunk {
+interface ExportChunk {
   text: string;
   /** The fraction of the export that is complete with this chunk. */
   progress: number;
