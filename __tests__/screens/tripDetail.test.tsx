@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { press } from '../support/app';
+import { openScreen, press } from '../support/app';
 import { launchRecordingApp, pressAndConfirm } from '../support/dashboard';
 import { finishTrip, launchTripDetail, pressRow, saveText } from '../support/tripScreens';
 
@@ -28,6 +28,14 @@ test('Reset total does not change the distance of the trip', async () => {
   await app.drive(250);
   await finishTrip(app);
   expectSummary('distance', '0.75 km');
+});
+
+test("the open trip's route appears as it is driven", async () => {
+  const app = await launchRecordingApp();
+  await openScreen('Trips');
+  await pressRow('trip-row');
+  await app.drive(300);
+  expect(screen.getByLabelText('Route from start to end')).toBeOnTheScreen();
 });
 
 test('a new name shows in the list after going back', async () => {

@@ -1,4 +1,4 @@
-import { useCallback, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -12,8 +12,7 @@ import type { SampledPoint } from '../../src/core/trip/trackSample';
 import type { Waypoint } from '../../src/core/trip/waypoint';
 import { usePositionText } from '../../src/hooks/usePositionText';
 import { useSafeWindow } from '../../src/hooks/useSafeWindow';
-import { useServices } from '../../src/hooks/useServices';
-import { useTripQuery } from '../../src/hooks/useTripQuery';
+import { useTrackSample } from '../../src/hooks/useTrackSample';
 import { spacing } from '../../src/theme';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
@@ -33,9 +32,8 @@ type ChartsProps = TrackChartsProps & { track: readonly SampledPoint[] };
 /** Loads the track on its own, so that the summary does not wait for it. */
 export function TrackCharts({ trip, waypoints }: TrackChartsProps): ReactElement {
   const { t } = useTranslation();
-  const { trips } = useServices();
   const { isLarge } = useSafeWindow();
-  const query = useTripQuery(useCallback(() => trips.loadTrackSample(trip.id), [trips, trip.id]));
+  const query = useTrackSample(trip.id);
 
   if (query.status === 'ready' && isLongEnoughToDraw(query.data)) {
     const Charts = isLarge ? TabletCharts : PhoneCharts;
