@@ -1,4 +1,6 @@
 import { COORDINATE_FORMATS, formatCoordinates } from '../../src/core/geo/coordinates';
+import { computeIdealTimeS } from '../../src/core/regularity/speedTable';
+import type { Stage } from '../../src/core/regularity/stage';
 import { getReadingM } from '../../src/core/trip/counter';
 import { createServices, type Services } from '../../src/services/createServices';
 import { createFakePlatform } from '../fakes/fakePlatform';
@@ -11,6 +13,8 @@ export interface ReplayOptions {
   /** Receives the trip's GPX and KML files, with the track's waypoints. */
   outputDirectory?: string;
   sampleIntervalMs?: number;
+  /** Started at the first fix. */
+  stage?: Stage;
 }
 
 interface Sample {
@@ -33,6 +37,9 @@ function summarizeTrip(services: Services): object {
     maxSpeedMps: trip.maxSpeedMps,
     ascentM: trip.elevation.ascentM,
     descentM: trip.elevation.descentM,
+    ...(trip.stageRun && {
+      idealTimeS: computeIdealTimeS(trip.stageRun.table, getMeasuredTotalM(services)),
+    }),
     coordinates: Object.fromEntries(
       COORDINATE_FORMATS.map((format) => [
         format,
@@ -49,6 +56,8 @@ async function recordTrack(
   options: ReplayOptions,
 ): Promise<object> {
   services.recording.startRecording();
+  if (options.stage)
+    services.recording.startStage(options.stage, { clock: 'phone', timeMs: clock.nowMs });
 
   const samples: Sample[] = [];
   let nextSampleMs = clock.nowMs;
