@@ -26,6 +26,15 @@ function serializeState(trip: Trip): string {
   return JSON.stringify(state);
 }
 
+/** The outline changes on few fixes, and is the largest part of a saved trip. */
+const jsonByOutline = new WeakMap<Outline, string>();
+
+function serializeOutline(outline: Outline): string {
+  const json = jsonByOutline.get(outline) ?? JSON.stringify(outline);
+  jsonByOutline.set(outline, json);
+  return json;
+}
+
 /** Sets `name` on insert only, which keeps a rename of the open trip. */
 export function saveTrip(connection: SqlConnection, trip: Trip): Promise<void> {
   return connection.run(
@@ -48,7 +57,7 @@ export function saveTrip(connection: SqlConnection, trip: Trip): Promise<void> {
       trip.elevation.ascentM,
       trip.elevation.descentM,
       trip.trackTail ? trip.trackTail.point.pointIndex + 1 : 0,
-      JSON.stringify(trip.outline),
+      serializeOutline(trip.outline),
       isTripOpen(trip) ? serializeState(trip) : null,
     ],
   );
