@@ -8,7 +8,7 @@ import {
 } from 'react-native';
 import { opacity, touchSize } from '../../src/theme';
 
-export const LONG_PRESS_MS = 600;
+const LONG_PRESS_MS = 600;
 
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
