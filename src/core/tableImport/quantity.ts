@@ -47,6 +47,7 @@ export function parseUnit(text: string): CellUnit | null {
 
 /** Reads `5,25`, `5.25 km` or `km 5.25`. Returns null for anything else. */
 export function parseQuantity(cellText: string): Quantity | null {
+  if (PLAIN_NUMBER.test(cellText)) return { numberText: cellText, unit: null };
   const match = QUANTITY_PATTERN.exec(cellText);
   if (!match) return null;
   const [, prefix = '', signedText = '', suffix = ''] = match;
