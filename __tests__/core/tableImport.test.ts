@@ -42,6 +42,22 @@ test.each([
   ['a column of lengths', 'Partial km;Total km;Speed\n2,5;2,5;45\n3,5;6;49,9\n3;9;38'],
   ['a time column', 'Start time;End km;Average\n0;2,5;45\n200;6;49,9\n452;9;38'],
   ['a preposition in another heading', 'Nº de nota;Km de fin;Media\n4;2,5;45\n7;6;49,9\n9;9;38'],
+  ['spaces and a two-word heading', 'To Target speed Time (min)\n2.5 45 3.3\n6 49.9 7.5\n9 38 12'],
+  ['spaces and a note in one row', 'To Speed Notes\n2.5 45\n6 49.9 after the bridge\n9 38'],
+  ['a finish row with no speed', 'Km;Speed\n0;45\n2,5;49,9\n6;38\n9,00;'],
+  [
+    'a finish row that repeats the speed',
+    'Point;Km;Speed\nStart;0;45\nA;2,5;49,9\nB;6;38\nFinish;9;38',
+  ],
+  ['Start as the first distance', 'From,To,Speed\nStart,2.5,45\n2.5,6,49.9\n6,9,38'],
+  ['an unknown heading over the ends', 'Von;Ankunft;Schnitt\n0;2,5;45\n2,5;6;49,9\n6;9;38'],
+  ['apostrophes as decimal marks', "Hasta km;Media\n2'500;45\n6’000;49'9\n9;38"],
+  ['apostrophes in metres', "Bis (m);Schnitt\n2'500;45\n6'000;49.9\n9'000;38"],
+  ['metres headed mts', 'Hasta (mts);Media\n2500;45\n6000;49,9\n9000;38'],
+  ['a total time', 'Até;Média\n2,5;45\n6;49,9\n9;38\nTempo total;00:12:16'],
+  ['a total distance', 'Até;Média\n2,5;45\n6;49,9\n9;38\nDistância total;9,00 km'],
+  ['two numbers in a title', 'Etapa;1;Troço;3\nDe;Até;Média\n0;2,5;45\n2,5;6;49,9\n6;9;38'],
+  ['a note about a stop sign', 'To;Speed;Note\n2,5;45;Stop sign in 200 m\n6;49,9;\n9;38;'],
 ])('a table with %s is read to its last distance', (_, text) => {
   expect(parseTable(text).rows).toEqual(CLOSED_ROWS);
 });
@@ -53,6 +69,9 @@ test.each([
   ['a distance column from 0', 'km;km/h\n0;45\n2,5;49,9\n6;38'],
   ['an empty last distance', 'from;to;speed\n0;2,5;45\n2,5;6;49,9\n6;;38'],
   ['a word as the last distance', 'bis;schnitt\n2,5;45\n6;49,9\nZiel;38'],
+  ['spaces and Fim as the last distance', 'Até Média\n2,5 45\n6 49,9\nFim 38'],
+  ['no header and Ziel as the last distance', '2,5 45\n6 49,9\nZiel 38'],
+  ['no header and Start as the first distance', 'Start 45\n2.5 49.9\n6 38'],
 ])('a table with %s has an open end', (_, text) => {
   expect(parseTable(text).rows).toEqual(OPEN_ROWS);
 });
@@ -68,6 +87,12 @@ test.each([
   'Moyenne imposée;Jusqu’à;À partir de',
   'Vitesse;\ufffd;De',
   'Sollschnitt;bis km;ab km',
+  'Média;Término;Início',
+  'Ø;Nach;Von',
+  'Promedio;P.K. fin;P.K. inicio',
+  'Km/hora;Fin de tramo;Inicio de tramo',
+  'Km/ora;A;Da',
+  'km/Std;Bis;Von',
   'speed_kmh;toKm;fromKm',
 ])('the header %s names the columns', (header) => {
   expect(parseTable(`${header}\n45;2,5;0\n49,9;6;2,5\n38;9;6`)).toMatchObject({
@@ -77,22 +102,86 @@ test.each([
 });
 
 test.each([
+  'Km totali',
+  'Km progr.',
+  'Gesamtstrecke',
+  'Kilometrierung',
+  'km-Stand',
+  'P.K.',
+  'Distance from start',
+])('the heading %s names distances from the start', (heading) => {
+  const text = `Km parziali;${heading};Speed\n2,5;2,5;45\n3,5;6;49,9\n3;9;38`;
+  expect(parseTable(text).rows).toEqual(CLOSED_ROWS);
+});
+
+test.each([
+  'Section distance',
+  'Leg distance',
+  'Distância do sector',
+  'Distances partielles',
+  'Dist. part.',
+  'Distance to end of section',
+])('increasing lengths headed %s are not taken for distances from the start', (heading) => {
+  expect(parseSpeedTable(`${heading};Speed\n2,35;45\n2,77;49,9`, 'km')).toMatchObject({
+    error: { cause: 'missingDistanceColumn', rowNumber: 1 },
+  });
+});
+
+test.each([
+  ['Hasta viñeta', 'Km;Media'],
+  ['Bis Bild', 'Km;Schnitt'],
+  ['Speed limit', 'To;Target'],
+  ['V max', 'Bis;Soll'],
+])('a column headed %s is ignored and named', (heading, otherHeadings) => {
+  const text = `${heading};${otherHeadings}\n50;2,5;45\n70;6;49,9\n90;9;38`;
+  expect(parseTable(text)).toMatchObject({
+    rows: CLOSED_ROWS,
+    ignoredColumns: [{ columnNumber: 1, heading }],
+  });
+});
+
+test('a column of text is not named as ignored', () => {
+  expect(parseTable('To;Speed;Note\n2;45;Bridge').ignoredColumns).toEqual([]);
+});
+
+test('Stop beside From and To is a pause', () => {
+  const { rows } = parseTable('From,To,Speed,Stop\n0,2,30,10\n2,5,35,20');
+  expect(rows.map(({ pauseS }) => pauseS)).toEqual([10, 20]);
+});
+
+test.each([
   ['Pause', '30', 30],
   ['Pause (min)', '1,5', 90],
   ['Tempo de pausa', '1:15', 75],
   ['Stop (s)', '20', 20],
   ['Wait', '2 min', 120],
+  ['Pause (mn)', '2', 120],
+  ['Pause in Minute', '2', 120],
+  ["Sosta (')", '2', 120],
+  ['Sosta', `1'30"`, 90],
+  ['Pause (hh:mm)', '00:02', 120],
+  ['Pause (mm:ss)', '00:02', 2],
+  ['Neutro', '20', 20],
+  ['Neutralizado', '20', 20],
+  ['Stop', '20', 20],
+  ['Stopp (s)', '20', 20],
+  ['Delay (s)', '20', 20],
+  ['Zeitzuschlag', '20', 20],
 ])('a pause headed %s of %s is %d s', (heading, cell, expectedPauseS) => {
   const { rows } = parseTable(`from;speed;${heading}\n0;45;\n2;40;${cell}`);
   expect(rows.map(({ pauseS }) => pauseS)).toEqual([0, expectedPauseS]);
 });
 
-test.each(['To (miles),Speed\n2,30', 'To,Speed\n2,30 mph', 'All speeds in mph\nTo,Speed\n2,30'])(
-  'the unit named in %j overrides the default',
-  (text) => {
-    expect(parseTable(text, 'km')).toMatchObject({ unit: 'mi', isUnitAssumed: false });
-  },
-);
+test.each([
+  'To (miles),Speed\n2,30',
+  'To,Speed\n2,30 mph',
+  'All speeds in mph\nTo,Speed\n2,30',
+  'All distances in miles\nTo,Speed\n2,30',
+  'To,M.P.H.\n2,30',
+  'To,Speed (miles per hour)\n2,30',
+])('the unit named in %j overrides the default', (text) => {
+  expect(parseTable(text, 'km')).toMatchObject({ unit: 'mi', isUnitAssumed: false });
+});
 
 test('a speed that equals the previous distance is not taken for a start distance', () => {
   expect(parseTable('42 24 0\n24 41 24\n66 67 41').rows.map(({ speed }) => speed)).toEqual([
@@ -145,6 +234,24 @@ test.each([
   ['duplicateColumn', 1, 'to;speed dry;speed wet\n2;45;40'],
   ['missingSpeedColumn', 1, 'from;to\n0;20\n20;40'],
   ['missingDistanceColumn', 1, 'length;speed\n2;45\n3;40'],
+  ['missingDistanceColumn', 1, 'Leg;Distance;Speed\n1;2,35;45\n2;2,77;40'],
+  ['missingSpeedColumn', 1, 'To;Speed limit (km/h)\n2;50'],
+  ['duplicateColumn', 1, 'Hasta;Km;Media\n4;2,35;45\n9;5,12;49,9'],
+  ['unalignedColumns', 2, 'Desde Hasta Tiempo ideal Media Nota\n0 2,35 3:08 45 4'],
+  ['unalignedColumns', 2, 'From To Speed Pause Time\n0 2 45 160\n2 5 50 20 396'],
+  ['unalignedColumns', 2, 'Von Bis Schnitt Pause in Minuten\n0 2 45 2'],
+  ['valueOutsideTable', 4, 'From,To,Speed\n0,2,45\n2,8,50\nThen 36 km/h to the finish'],
+  ['valueOutsideTable', 4, 'Até Média\n2 45\n8 50\nResto 36'],
+  ['valueOutsideTable', 4, 'From;Speed\n0;45\n2;50\nFinish at 8,5 km'],
+  ['valueOutsideTable', 1, 'Start at 45 km/h\nKm,Speed\n2.35,49.9\n5.12,36'],
+  ['valueOutsideTable', 1, 'TC 45\n2.35 49.9\n5.12 36'],
+  ['invalidNumber', 3, '2;45\n4;40\nTo;Speed;Note\n6;38'],
+  ['pauseInNote', 3, 'From,To,Speed,Notes\n0,2,30,\n2,5,35,Pause 20 s'],
+  ['ambiguousPause', 2, 'To;Speed;Pause (min)\n2;30;1.30'],
+  ['ambiguousPause', 2, 'To;Speed;Pause\n2;30;0.50'],
+  ['ambiguousPause', 2, 'To;Speed;Pause (hundredths)\n2;30;50'],
+  ['ambiguousPause', 2, 'To;Speed;Pause (1/100 min)\n2;30;50'],
+  ['ambiguousNumber', 2, 'Hasta km;Media\n2 350;45'],
   ['unbalancedQuote', 2, 'to,speed,note\n2,45,"bridge\n6,40,'],
   ['noRows', null, ''],
   ['noRows', null, 'from;to;speed'],

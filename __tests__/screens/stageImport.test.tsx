@@ -56,6 +56,11 @@ test('the preview of a table without a header asks for a check of the columns', 
   expect(screen.getByText(/recognised by their values/)).toBeOnTheScreen();
 });
 
+test('the preview names the columns of numbers that are not imported', async () => {
+  await pasteText('Note;To;Speed;\n4;2,5;45;3\n9;6;42;4');
+  expect(screen.getByText('Numbers not imported: Note, column 4')).toBeOnTheScreen();
+});
+
 test('a wrong table is reported with its row, cell and cause', async () => {
   await pasteText('from;to;speed\n0;2;45\n2,5;6;40');
   expect(screen.getByText('Row 3: “2,5”')).toBeOnTheScreen();

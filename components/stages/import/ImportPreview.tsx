@@ -14,7 +14,7 @@ import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { ChipGroup } from '../../ui/ChipGroup';
 import { Dialog } from '../../ui/Dialog';
-import { DialogHeader } from '../DialogHeader';
+import { DialogHeader } from '../../ui/DialogHeader';
 import { describeTotals } from '../stageText';
 import { TableHeader } from '../table/TableHeader';
 import { COMPACT_METRICS } from '../table/tableLayout';
@@ -30,7 +30,7 @@ interface ImportPreviewProps {
 }
 
 export function ImportPreview({
-  table: { rows, unit: parsedUnit, isUnitAssumed, hasInferredColumns },
+  table: { rows, unit: parsedUnit, isUnitAssumed, hasInferredColumns, ignoredColumns },
   isReplacingRows,
   onSave,
   onCancel,
@@ -40,6 +40,9 @@ export function ImportPreview({
   const [unit, setUnit] = useState(parsedUnit);
   const formatter = useFormatter(unit);
   const arrivalTimesS = useMemo(() => listArrivalTimesS(rows, unit), [rows, unit]);
+  const ignoredNames = ignoredColumns.map(
+    ({ heading, columnNumber }) => heading || t('stages.import.column', { number: columnNumber }),
+  );
 
   return (
     <Dialog maxWidth={isLarge ? 860 : 740} onDismiss={onCancel}>
@@ -69,6 +72,11 @@ export function ImportPreview({
         </Card>
         <View style={styles.side}>
           <ScrollView contentContainerStyle={styles.notes}>
+            {ignoredNames.length > 0 && (
+              <AppText variant="caption" color="warning">
+                {t('stages.import.ignored', { names: ignoredNames.join(', ') })}
+              </AppText>
+            )}
             <AppText variant="caption" color={hasInferredColumns ? 'warning' : 'muted'}>
               {t(hasInferredColumns ? 'stages.import.inferred' : 'stages.import.compare')}
             </AppText>
@@ -96,5 +104,5 @@ const styles = StyleSheet.create({
   panes: { flexDirection: 'row', flexShrink: 1, gap: spacing.md },
   table: { flex: 2 },
   side: { flex: 1, gap: spacing.sm },
-  notes: { gap: spacing.md },
+  notes: { gap: spacing.sm },
 });

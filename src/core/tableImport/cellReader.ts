@@ -1,6 +1,7 @@
 import type { DistanceUnit } from '../units';
 import type { Column, Columns } from './columns';
 import { TableError } from './importError';
+import { parsePauseFormat, parsePauseS } from './pause';
 import {
   findDecimalMarks,
   findUnit,
@@ -13,11 +14,10 @@ import { getCell, type TableRecord } from './records';
 import type { TableParts } from './tableParts';
 import { splitWords } from './words';
 
-/** The factors that convert each accepted unit to the stage's unit, or to seconds. */
+/** The factors that convert each accepted unit to the stage's unit. */
 type UnitFactors = Partial<Record<CellUnit, number>>;
 const DISTANCE_FACTORS: UnitFactors = { km: 1, mi: 1, m: 0.001 };
 const SPEED_FACTORS: UnitFactors = { 'km/h': 1, mph: 1 };
-const PAUSE_FACTORS: UnitFactors = { s: 1, min: 60 };
 
 const STAGE_UNITS: Partial<Record<CellUnit, DistanceUnit>> = {
   km: 'km',
@@ -26,6 +26,9 @@ const STAGE_UNITS: Partial<Record<CellUnit, DistanceUnit>> = {
   mi: 'mi',
   mph: 'mi',
 };
+
+/** Beside km or mi, `2 350` is more likely a number that lost its decimal mark. */
+const SPACED_THOUSANDS = /\d \d{3}(?![.,]\d)/;
 
 /** Enough for any typed value, and few enough to drop the binary error of a conversion. */
 const SIGNIFICANT_DIGIT_COUNT = 12;
@@ -55,12 +58,14 @@ function listUnitMentions({ header, body }: TableParts, columns: Column[]): Unit
   );
 }
 
-/** Only speed symbols count in a title: "Mille Miglia" is run in kilometres. */
+/** In a title, "miles" counts only after "in": the "Mille Miglia" is run in kilometres. */
 function listTitleMentions({ titles }: TableParts): UnitMention[] {
   return titles.flatMap(({ cells, rowNumber }) =>
-    splitWords(cells.join(' '))
-      .map(findUnit)
-      .flatMap((unit) => (unit && isSpeedUnit(unit) ? [{ unit, rowNumber }] : [])),
+    splitWords(cells.join(' ')).flatMap((word, index, words) => {
+      const unit = findUnit(word);
+      const isDeclared = unit === 'mi' && ['in', 'em', 'en'].includes(words[index - 1] ?? '');
+      return unit && (isSpeedUnit(unit) || isDeclared) ? [{ unit, rowNumber }] : [];
+    }),
   );
 }
 
@@ -71,12 +76,6 @@ function findStageUnit(mentions: readonly UnitMention[]): DistanceUnit | null {
   return stageUnit ?? null;
 }
 
-/** Reads `M:SS` or `H:MM:SS`. */
-function parseClockDurationS(cellText: string): number | null {
-  if (!/^\d+(:[0-5]\d){1,2}$/.test(cellText)) return null;
-  return cellText.split(':').reduce((durationS, part) => durationS * 60 + Number(part), 0);
-}
-
 export function createCellReader(parts: TableParts, columns: Columns): CellReader {
   const distanceColumns = [columns.from, columns.to].filter((column) => column !== undefined);
   const valueColumns = [...distanceColumns, columns.speed];
@@ -84,6 +83,9 @@ export function createCellReader(parts: TableParts, columns: Columns): CellReade
   const hasMeters = distanceMentions.some(({ unit }) => unit === 'm');
   const decimalMarks = findDecimalMarks(
     parts.body.flatMap((record) => valueColumns.map(({ index }) => getCell(record, index))),
+  );
+  const pauseFormat = parsePauseFormat(
+    parts.header && columns.pause ? getCell(parts.header, columns.pause.index) : '',
   );
 
   function readValue(record: TableRecord, column: Column, factors: UnitFactors): number | null {
@@ -98,7 +100,9 @@ export function createCellReader(parts: TableParts, columns: Columns): CellReade
       throw new TableError('unexpectedUnit', source.rowNumber, getCell(source, column.index));
     }
     const value = resolveNumber({ ...quantity, unit }, decimalMarks);
-    if (value === null) throw new TableError('ambiguousNumber', record.rowNumber, cellText);
+    if (value === null || (unit && unit !== 'm' && SPACED_THOUSANDS.test(cellText))) {
+      throw new TableError('ambiguousNumber', record.rowNumber, cellText);
+    }
     if (factors === DISTANCE_FACTORS && hasMeters && !unit && value !== 0) {
       throw new TableError('ambiguousUnit', record.rowNumber, cellText);
     }
@@ -114,8 +118,7 @@ export function createCellReader(parts: TableParts, columns: Columns): CellReade
     readSpeed: (record) => readValue(record, columns.speed, SPEED_FACTORS),
     readPauseS(record) {
       if (!columns.pause) return 0;
-      const durationS = parseClockDurationS(getCell(record, columns.pause.index));
-      return durationS ?? readValue(record, columns.pause, PAUSE_FACTORS) ?? 0;
+      return parsePauseS(getCell(record, columns.pause.index), pauseFormat, record.rowNumber);
     },
   };
 }

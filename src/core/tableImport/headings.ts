@@ -1,54 +1,85 @@
 import { findUnit, isSpeedUnit, type CellUnit } from './quantity';
-import { createWordMatcher, splitWords } from './words';
+import {
+  isCumulativeWord,
+  isDistanceWord,
+  isFillerWord,
+  isFromPreposition,
+  isFromWord,
+  isLimitWord,
+  isPauseWord,
+  isSectionWord,
+  isSpeedWord,
+  isStartWord,
+  isTargetWord,
+  isTimeWord,
+  isToPreposition,
+  isTotalWord,
+  isToWord,
+} from './vocabulary';
+import { splitWords } from './words';
 
-/** `distance` is a column that does not say whether a row begins or ends there. */
-export type ColumnRole = 'from' | 'to' | 'distance' | 'speed' | 'pause';
+/**
+ * `total` and `distance` do not say whether a row begins or ends there, and `distance` does not
+ * say that it is measured from the start. `stop` is a pause or the column after "Start".
+ */
+export type ColumnRole = 'from' | 'to' | 'total' | 'distance' | 'speed' | 'pause' | 'stop';
 
 interface Heading {
   role: ColumnRole | null;
   unit: CellUnit | null;
 }
 
-// Each list holds English, Portuguese, Italian, Spanish, French and German words, without accents.
-const isSpeedWord = createWordMatcher(`speed speeds average avg cast velocity v vel media medias
-  velocidade velocita velocidad vitesse moyenne moy schnitt sollschnitt durchschnitt
-  geschwindigkeit sollgeschwindigkeit durchschnittsgeschwindigkeit`);
-const isPauseWord = createWordMatcher(`pause pauses wait break pausa paragem espera sosta
-  attesa parada arret attente halt wartezeit pausenzeit standzeit neutralisation neutralization
-  neutralizacao neutralizzazione neutralizacion`);
-const isTimeWord = createWordMatcher(`time duration tempo hora duracao ora orario durata tiempo
-  duracion temps heure duree zeit sollzeit startzeit fahrzeit uhrzeit dauer`);
-const isLengthWord = createWordMatcher(`length partial interval inter next parcial comprimento
-  parziale parziali lunghezza longitud partiel partielle longueur teilstrecke lange laenge`);
-const isFromWord = createWordMatcher(`from start begin desde inicio inicial partir partida inizio
-  iniziale partenza salida depuis debut depart von ab anfang beginn`);
-const isToWord = createWordMatcher(`to until till end finish ate fim final chegada fino fine finale
-  arrivo hasta fin llegada meta jusqu jusque jusqua arrivee bis ende ziel`);
-const isFromPreposition = createWordMatcher('de do da dal del du');
-const isToPreposition = createWordMatcher('a ao al au');
-const isDistanceWord = createWordMatcher(`distance distances dist total odometer odo distancia
-  distanza totale progressiva progressivi pk kilometrage distanz strecke gesamt entfernung`);
-const isTotalWord = createWordMatcher(`total totals sum totais soma totale totali somma totales
-  suma totaux somme gesamt summe`);
+/** True for a unit, an article or a preposition, none of which changes what a heading names. */
+export function isAuxiliaryWord(word: string): boolean {
+  return (
+    findUnit(word) !== null ||
+    isFillerWord(word) ||
+    isFromPreposition(word) ||
+    isToPreposition(word)
+  );
+}
+
+function isMeasureWord(word: string): boolean {
+  return isDistanceWord(word) || isCumulativeWord(word) || isTotalWord(word);
+}
+
+function isDirectionWord(word: string): boolean {
+  return isFromWord(word) || isStartWord(word) || isToWord(word) || word === 'stop';
+}
+
+/**
+ * Null unless every word is known, because one more word can turn a distance from the start into
+ * a length ("Leg distance") or a note number ("Bis Bild").
+ */
+function findDistanceRole(words: readonly string[]): ColumnRole | null {
+  const canNameSection = words.some(isDirectionWord) && !words.some(isDistanceWord);
+  const isKnown = (word: string): boolean =>
+    isAuxiliaryWord(word) ||
+    isMeasureWord(word) ||
+    isDirectionWord(word) ||
+    (canNameSection && isSectionWord(word));
+  if (!words.every(isKnown)) return null;
+
+  // "Distance from start" names the origin of the distances, and not the beginning of a row.
+  if (words.some(isFromWord) && words.some(isStartWord)) return 'total';
+  if (words.some(isFromWord) || words.some(isStartWord)) return 'from';
+  if (words.some(isDirectionWord)) return 'to';
+  if (words.some(isCumulativeWord) || words.some(isTotalWord)) return 'total';
+  if (words.some(isToPreposition)) return 'to';
+  if (words.some(isFromPreposition)) return 'from';
+  return words.every(isFillerWord) ? null : 'distance';
+}
 
 function findRole(words: readonly string[], unit: CellUnit | null): ColumnRole | null {
+  if (words.some(isLimitWord)) return null;
   if (isSpeedUnit(unit)) return 'speed';
   if (words.some(isPauseWord)) return 'pause';
   const isTime = words.some(isTimeWord) || unit === 's' || unit === 'min';
-  // "Stop" heads a pause as well as the column after "Start".
-  if (words.includes('stop')) return isTime ? 'pause' : 'to';
+  if (words.includes('stop') && isTime) return 'pause';
+  if (words.includes('stop') && !unit && !words.some(isMeasureWord)) return 'stop';
   if (isTime) return null;
-  if (words.some(isSpeedWord)) return 'speed';
-  if (words.some(isLengthWord)) return null;
-  if (words.some(isFromWord)) return 'from';
-  if (words.some(isToWord)) return 'to';
-
-  // A preposition counts only on its own: "Número de nota" is not a distance.
-  const otherWords = words.filter((word) => !isDistanceWord(word) && findUnit(word) === null);
-  if (otherWords.length === 0) return words.length > 0 ? 'distance' : null;
-  if (otherWords.every(isToPreposition)) return 'to';
-  if (otherWords.every(isFromPreposition)) return 'from';
-  return words.some(isDistanceWord) ? 'distance' : null;
+  if (words.some(isSpeedWord) || (words.length === 1 && words.some(isTargetWord))) return 'speed';
+  return findDistanceRole(words);
 }
 
 export function parseHeading(cellText: string): Heading {
@@ -57,13 +88,22 @@ export function parseHeading(cellText: string): Heading {
   return { role: findRole(words, unit), unit };
 }
 
+/** True for a word such as "Start" in place of the first distance. */
+export function isStartMarker(cellText: string): boolean {
+  return !/\d/.test(cellText) && splitWords(cellText).some(isStartWord);
+}
+
 /** True for a word such as "Finish" in place of the last distance or speed. */
 export function isEndMarker(cellText: string): boolean {
   return !/\d/.test(cellText) && splitWords(cellText).some(isToWord);
 }
 
-export function isTotalLabel(cellText: string): boolean {
-  return splitWords(cellText).slice(0, 1).some(isTotalWord);
+/** True if the words before the first digit are a label such as "Total" or "Tempo total". */
+export function hasTotalLabel(lineText: string): boolean {
+  const words = splitWords(lineText.replace(/\d.*/, ''));
+  const isLabelWord = (word: string): boolean =>
+    isMeasureWord(word) || isTimeWord(word) || isSectionWord(word) || isAuxiliaryWord(word);
+  return words.some(isTotalWord) && words.every(isLabelWord);
 }
 
 export function mentionsPause(cellText: string): boolean {

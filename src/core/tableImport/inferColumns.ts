@@ -4,7 +4,7 @@ import { isQuantity, isSpeedUnit, parseDecimal, parseQuantity, type CellUnit } f
 import { getCell, type TableRecord } from './records';
 
 /** A column with a smaller value is not taken for speeds without other evidence. */
-const MIN_TYPICAL_SPEED = 10;
+export const MIN_TYPICAL_SPEED = 10;
 const MAX_COLUMN_COUNT = 20;
 
 interface NumberColumn extends Column {

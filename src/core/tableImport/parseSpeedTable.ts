@@ -1,12 +1,20 @@
 import { STAGE_LIMITS, type StageRow } from '../regularity/stage';
 import type { DistanceUnit } from '../units';
+import { checkCellCounts, checkSpacedColumns } from './alignment';
 import { createCellReader } from './cellReader';
 import { readHeaderColumns } from './columns';
+import {
+  checkIgnoredCells,
+  checkIgnoredLines,
+  checkOtherDistances,
+  listIgnoredColumns,
+  type IgnoredColumn,
+} from './ignoredContent';
 import { TableError, type ImportError } from './importError';
 import { inferColumns } from './inferColumns';
 import { splitRecords } from './records';
 import { readStageRows } from './stageRows';
-import { checkCellCounts, findTableParts } from './tableParts';
+import { findTableParts } from './tableParts';
 
 export const MAX_TABLE_SIZE_BYTES = 1_000_000;
 /** Leaves room for titles, repeated headers and footers. */
@@ -21,6 +29,7 @@ export interface ParsedTable {
   isUnitAssumed: boolean;
   /** True if the values, and not a header, decided what a column means. */
   hasInferredColumns: boolean;
+  ignoredColumns: readonly IgnoredColumn[];
 }
 
 export type ParseResult =
@@ -45,12 +54,19 @@ function readTable(text: string, defaultUnit: DistanceUnit): ParsedTable {
   checkCellCounts(parts, delimiter);
 
   const columns = header ? readHeaderColumns(header, body) : inferColumns(body);
+  if (delimiter === ' ') checkSpacedColumns(parts, columns);
+  checkIgnoredLines(parts, columns);
+  checkIgnoredCells(body, columns);
+
   const reader = createCellReader(parts, columns);
+  const rows = readStageRows(body, columns, reader);
+  checkOtherDistances(parts, columns, rows);
   return {
-    rows: readStageRows(body, columns, reader),
+    rows,
     unit: reader.unit ?? defaultUnit,
     isUnitAssumed: reader.unit === null,
     hasInferredColumns: columns.isInferred,
+    ignoredColumns: listIgnoredColumns(parts, columns),
   };
 }
 

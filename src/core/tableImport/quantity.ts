@@ -1,17 +1,25 @@
 import { createWordMatcher, splitWords } from './words';
 
+const KILOMETER_WORDS = `km kms kilometer kilometers kilometre kilometres kilometro kilometros
+  quilometro quilometros chilometro chilometri`;
+const MILE_WORDS = 'mi mile miles mls mileage milhas miglia millas milles meilen';
+
+function appendPerHour(wordList: string): string {
+  return wordList.replace(/\S+/g, '$&/h');
+}
+
 const UNIT_MATCHERS = [
-  ['km/h', createWordMatcher('km/h km/hr km/hour kmh kph kmph')],
-  ['mph', createWordMatcher('mph mi/h mi/hr mi/hour')],
+  ['km/h', createWordMatcher(`kmh kph kmph ${appendPerHour(KILOMETER_WORDS)}`)],
+  ['mph', createWordMatcher(`mph ${appendPerHour(MILE_WORDS)}`)],
+  ['km', createWordMatcher(KILOMETER_WORDS)],
+  ['mi', createWordMatcher(MILE_WORDS)],
+  ['m', createWordMatcher('m mt mts mtr mtrs meter meters metre metres metros metri')],
   [
-    'km',
-    createWordMatcher(`km kms kilometer kilometers kilometre kilometres kilometros quilometros
-      chilometri`),
+    's',
+    createWordMatcher(`s ss sec secs second seconds seg segs segundo segundos secondo secondi seconde
+      secondes sek sekunde sekunden`),
   ],
-  ['mi', createWordMatcher('mi mile miles mls mileage milhas miglia millas milles meilen')],
-  ['m', createWordMatcher('m mt meter meters metre metres metros metri')],
-  ['s', createWordMatcher('s sec secs seconds seg segundos secondi secondes sek sekunden')],
-  ['min', createWordMatcher('min mins minutes minutos minuti minuten')],
+  ['min', createWordMatcher('min mins mn minute minutes minuto minutos minuti minuten')],
   ['unsupported', createWordMatcher('m/s mps m/h ft feet yd yds yards kn kt knots hm nm h ms')],
 ] as const;
 
@@ -26,6 +34,8 @@ interface Quantity {
 
 const QUANTITY_PATTERN = /^([^\d.,+-]*)([+-]?(?:\d[\d.,' ]*\d|\d|[.,]\d+))([^\d.,][^\d]*)?$/;
 const SPACED_GROUPS = /^-?\d{1,3}(?:[ ']\d{3})+(?:[.,]\d+)?$/;
+/** A decimal mark in Spain and a thousands separator in Switzerland, so it counts as a comma. */
+const SINGLE_APOSTROPHE = /^(-?\d+)'(\d+)$/;
 const PLAIN_NUMBER = /^-?\d*[.,]?\d+$/;
 const GROUPED_DECIMAL = /^-?\d{1,3}(?:(?:\.\d{3})+,|(?:,\d{3})+\.)\d+$/;
 /** Either a decimal with three places or a whole number with a thousands separator. */
@@ -55,7 +65,7 @@ export function parseQuantity(cellText: string): Quantity | null {
   const unit = unitText === '' ? null : parseUnit(unitText);
   if (unitText !== '' && unit === null) return null;
 
-  let numberText = signedText.replace('+', '');
+  let numberText = signedText.replace('+', '').replace(SINGLE_APOSTROPHE, '$1,$2');
   if (SPACED_GROUPS.test(numberText)) numberText = numberText.replace(/[ ']/g, '');
   if (GROUPED_DECIMAL.test(numberText)) numberText = numberText.replace(/[.,](?=.*[.,])/g, '');
   return PLAIN_NUMBER.test(numberText) ? { numberText, unit } : null;
@@ -77,6 +87,12 @@ export function findDecimalMarks(cellTexts: readonly string[]): Set<string> {
 
 export function parseDecimal(numberText: string): number {
   return Number(numberText.replace(',', '.'));
+}
+
+/** For comparing columns: ignores the unit, and gives NaN for a cell that holds no number. */
+export function parseCellNumber(cellText: string): number {
+  const quantity = parseQuantity(cellText);
+  return quantity ? parseDecimal(quantity.numberText) : NaN;
 }
 
 /**

@@ -1,5 +1,5 @@
 import Papa from 'papaparse';
-import { parseHeading } from './headings';
+import { isEndMarker, isStartMarker, parseHeading } from './headings';
 import { TableError } from './importError';
 import { isQuantity, isSpeedUnit, parseUnit } from './quantity';
 
@@ -19,7 +19,9 @@ function normalizeText(text: string): string {
     .replace(/\r\n?/g, '\n')
     .replace(/[\u200b-\u200f\u2060\ufeff]/g, '')
     .replace(/[\u00a0\u2009\u202f]/g, ' ')
-    .replace(/[−–—]/g, '-');
+    .replace(/[−–—]/g, '-')
+    .replace(/[’´′]/g, "'")
+    .replace(/″/g, "''");
 }
 
 /** Removes padding and a spreadsheet's text markers. A dash stands for an empty cell. */
@@ -43,17 +45,32 @@ function isUnitOf(cellText: string, token: string): boolean {
   return !isSpeedUnit(unit) || isQuantity(cellText) || parseHeading(cellText).role === 'speed';
 }
 
-/** A unit stays with the word or number before it, and a title such as "Stage 3" stays whole. */
+function isSpeedHeading(text: string): boolean {
+  return !/\d/.test(text) && parseHeading(text).role === 'speed';
+}
+
+/** True for a unit, and for the second word of a heading such as "Average speed". */
+function continuesCell(cellText: string, token: string): boolean {
+  return isUnitOf(cellText, token) || (isSpeedHeading(token) && isSpeedHeading(cellText));
+}
+
+/** True for words with one number, unless they are a row such as "Start 45" or "Finish 36". */
+function isTitle(cells: readonly string[]): boolean {
+  const [firstCell = '', secondCell = ''] = cells;
+  if (!/^\D{2}/.test(firstCell) || countQuantities(cells) !== 1) return false;
+  return !(isQuantity(secondCell) && (isStartMarker(firstCell) || isEndMarker(firstCell)));
+}
+
+/** A title such as "Stage 3" stays whole. */
 function splitAtSpaces(line: string): string[] {
   const cells: string[] = [];
   for (const token of line.trim().split(/\s+/)) {
     const previousCell = cells.at(-1);
-    if (previousCell && isUnitOf(previousCell, token))
+    if (previousCell && continuesCell(previousCell, token))
       cells[cells.length - 1] = `${previousCell} ${token}`;
     else cells.push(token);
   }
-  const isTitle = /^[^\d\s]{2}/.test(line.trim()) && countQuantities(cells) === 1;
-  return (isTitle ? [line] : cells).map(cleanCell);
+  return (isTitle(cells) ? [line] : cells).map(cleanCell);
 }
 
 function splitRows(text: string, delimiter: string): { rows: string[][]; errorRowIndex?: number } {
@@ -95,4 +112,8 @@ export function getCell(record: TableRecord, columnIndex: number): string {
 
 export function getFilledCells(record: TableRecord): string[] {
   return record.cells.filter((cell) => cell !== '');
+}
+
+export function getLineText(record: TableRecord): string {
+  return getFilledCells(record).join(' ');
 }

@@ -15,12 +15,28 @@ interface SourcedRow extends DraftRow {
   endRowNumber: number;
 }
 
+/** True if the last `record` of a table of start distances only says where the stage ends. */
+function isFinishRow(
+  record: TableRecord,
+  previousRow: SourcedRow | undefined,
+  columns: Columns,
+  reader: CellReader,
+): boolean {
+  if (reader.readPauseS(record) !== 0) return false;
+  const speedText = getCell(record, columns.speed.index);
+  if (isEndMarker(speedText)) return true;
+  // Under a heading such as "From", a row begins here unless a cell names the finish.
+  if (speedText === '') return columns.isInferred || record.cells.some(isEndMarker);
+  const hasFinishLabel = record.cells.some((cell) => isEndMarker(cell) && !cell.includes(' '));
+  return hasFinishLabel && reader.readSpeed(record) === previousRow?.speed;
+}
+
 function readRows(
   body: readonly TableRecord[],
   columns: Columns,
   reader: CellReader,
 ): SourcedRow[] {
-  const { from, to, speed } = columns;
+  const { from, to } = columns;
   const rows: SourcedRow[] = [];
   for (const record of body) {
     const { rowNumber } = record;
@@ -30,9 +46,8 @@ function readRows(
     if (from) {
       const startDistance = reader.readDistance(record, from);
       linkToPreviousRow(rows.at(-1), startDistance, rowNumber, getCell(record, from.index));
-      const hasNoSpeed = getCell(record, speed.index) === '' || isEndMarkerIn(speed);
-      const isFinishLine = !to && record === body.at(-1) && record.cells.some(isEndMarker);
-      if (isFinishLine && hasNoSpeed) break;
+      const canBeFinish = !to && record === body.at(-1) && startDistance !== null;
+      if (canBeFinish && isFinishRow(record, rows.at(-1), columns, reader)) break;
     }
     const row = {
       endDistance: to && !isEndMarkerIn(to) ? reader.readDistance(record, to) : null,

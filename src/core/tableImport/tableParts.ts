@@ -1,13 +1,17 @@
-import { isTotalLabel, mentionsPause, parseHeading } from './headings';
+import { hasTotalLabel, isStartMarker, mentionsPause, parseHeading } from './headings';
 import { TableError } from './importError';
-import { findDecimalMarks, isQuantity, parseUnit } from './quantity';
-import { getFilledCells, type TableRecord } from './records';
+import { isQuantity, parseUnit } from './quantity';
+import { getCell, getFilledCells, getLineText, type TableRecord } from './records';
+
+const MAX_TITLE_COUNT = 50;
 
 export interface TableParts {
   titles: readonly TableRecord[];
   /** With the units of a second header row appended to its cells. */
   header: TableRecord | null;
   body: readonly TableRecord[];
+  /** The comments, subheadings and footers among and after the rows. */
+  remarks: readonly TableRecord[];
 }
 
 function hasQuantity(record: TableRecord): boolean {
@@ -20,7 +24,9 @@ function listRoles(record: TableRecord): string[] {
 
 function isCompleteHeader(record: TableRecord): boolean {
   const roles = listRoles(record);
-  return roles.includes('speed') && roles.some((role) => role !== 'speed' && role !== 'pause');
+  return (
+    roles.includes('speed') && roles.some((role) => !['speed', 'pause', 'stop'].includes(role))
+  );
 }
 
 /** True even for a mistyped number, which must be reported and not skipped. */
@@ -32,7 +38,7 @@ function startsLikeData(record: TableRecord): boolean {
 function isFooter(record: TableRecord, valueCellCount: number): boolean {
   const cells = getFilledCells(record);
   const [firstCell = ''] = cells;
-  if (isTotalLabel(firstCell)) return true;
+  if (hasTotalLabel(getLineText(record))) return true;
   return !startsLikeData(record) && !mentionsPause(firstCell) && cells.length !== valueCellCount;
 }
 
@@ -43,11 +49,36 @@ function isRemark(record: TableRecord): boolean {
   return otherCells.length === 0 && !/\d/.test(firstCell) && !mentionsPause(firstCell);
 }
 
+function hasTwoQuantities({ cells }: TableRecord): boolean {
+  return cells.filter(isQuantity).length >= 2;
+}
+
+/** True if `record` begins like `dataRecord` and has two numbers in the same columns. */
+function resemblesData(record: TableRecord, dataRecord: TableRecord): boolean {
+  const sharedCells = record.cells.filter(
+    (cell, index) => isQuantity(cell) && isQuantity(getCell(dataRecord, index)),
+  );
+  const firstCell = getCell(record, 0);
+  const hasLabel = !isQuantity(firstCell) && !isStartMarker(firstCell);
+  return sharedCells.length >= 2 && !(hasLabel && isQuantity(getCell(dataRecord, 0)));
+}
+
+/** The first complete header, unless rows of the table stand above it. */
+function findCompleteHeaderIndex(records: readonly TableRecord[]): number {
+  const headerIndex = records.slice(0, MAX_TITLE_COUNT + 1).findIndex(isCompleteHeader);
+  if (headerIndex < 0) return -1;
+  const dataRecord = records.slice(headerIndex).find(hasTwoQuantities);
+  const hasDataAbove = records
+    .slice(0, headerIndex)
+    .some((record) => resemblesData(record, dataRecord ?? record));
+  return hasDataAbove ? -1 : headerIndex;
+}
+
 function findHeaderIndex(records: readonly TableRecord[]): number {
-  const dataIndex = records.findIndex(({ cells }) => cells.filter(isQuantity).length >= 2);
-  const leadingRecords = dataIndex < 0 ? records : records.slice(0, dataIndex);
-  const completeIndex = leadingRecords.findIndex(isCompleteHeader);
+  const completeIndex = findCompleteHeaderIndex(records);
   if (completeIndex >= 0) return completeIndex;
+  const dataIndex = records.findIndex(hasTwoQuantities);
+  const leadingRecords = dataIndex < 0 ? records : records.slice(0, dataIndex);
   // A header that is understood in part is reported, because inference could contradict it.
   const lastRecord = leadingRecords.at(-1);
   const isPartialHeader =
@@ -55,14 +86,31 @@ function findHeaderIndex(records: readonly TableRecord[]): number {
   return isPartialHeader ? leadingRecords.length - 1 : -1;
 }
 
-function selectBody(records: readonly TableRecord[], header: TableRecord | null): TableRecord[] {
+/** Replaces "Start" by 0 where it stands above a number. */
+function replaceStartMarker(record: TableRecord, nextRecord: TableRecord | undefined): TableRecord {
+  const cells = record.cells.map((cell, index) =>
+    isStartMarker(cell) && nextRecord && isQuantity(getCell(nextRecord, index)) ? '0' : cell,
+  );
+  return { ...record, cells };
+}
+
+function splitBody(
+  records: readonly TableRecord[],
+  header: TableRecord | null,
+): Pick<TableParts, 'body' | 'remarks'> {
   const headerText = header?.cells.join();
-  const valueCellCount = records.filter(hasQuantity).map(getFilledCells)[0]?.length ?? 0;
-  const body = records
-    .slice(0, records.findLastIndex((record) => !isFooter(record, valueCellCount)) + 1)
-    .filter((record) => !isRemark(record) && record.cells.join() !== headerText);
-  if (body.length === 0) throw new TableError('noRows');
-  return body;
+  const firstDataRecord = records.find(hasQuantity);
+  const valueCellCount = firstDataRecord ? getFilledCells(firstDataRecord).length : 0;
+  const lastRowIndex = records.findLastIndex((record) => !isFooter(record, valueCellCount));
+  const body: TableRecord[] = [];
+  const remarks: TableRecord[] = [];
+  records.forEach((record, index) => {
+    if (record.cells.join() === headerText) return;
+    (index > lastRowIndex || isRemark(record) ? remarks : body).push(record);
+  });
+  if (!body[0]) throw new TableError('noRows');
+  body[0] = replaceStartMarker(body[0], body[1]);
+  return { body, remarks };
 }
 
 /** Separates the rows of values from titles, the header, remarks and footers. */
@@ -71,8 +119,11 @@ export function findTableParts(records: readonly TableRecord[]): TableParts {
   const header = records[headerIndex];
   if (!header) {
     const bodyIndex = Math.max(0, records.findIndex(hasQuantity));
-    const body = selectBody(records.slice(bodyIndex), null);
-    return { titles: records.slice(0, bodyIndex), header: null, body };
+    return {
+      titles: records.slice(0, bodyIndex),
+      header: null,
+      ...splitBody(records.slice(bodyIndex), null),
+    };
   }
 
   const nextRecord = records[headerIndex + 1];
@@ -83,21 +134,6 @@ export function findTableParts(records: readonly TableRecord[]): TableParts {
   return {
     titles: records.slice(0, headerIndex),
     header: { ...header, cells },
-    body: selectBody(records.slice(headerIndex + (unitCells ? 2 : 1)), header),
+    ...splitBody(records.slice(headerIndex + (unitCells ? 2 : 1)), header),
   };
-}
-
-/** An unquoted decimal comma in a comma-separated table shifts the cells after it. */
-export function checkCellCounts({ header, body }: TableParts, delimiter: string): void {
-  const canHaveSplitDecimals =
-    delimiter === ',' && findDecimalMarks(body.flatMap(({ cells }) => cells)).size === 0;
-  const minCellCount = Math.min(
-    ...body.map(({ cells }) => cells.length).filter((count) => count > 1),
-  );
-  const faultyRecord = body.find(
-    ({ cells }) =>
-      (header && cells.slice(header.cells.length).some(isQuantity)) ||
-      (canHaveSplitDecimals && cells.slice(minCellCount).some(isQuantity)),
-  );
-  if (faultyRecord) throw new TableError('cellCountMismatch', faultyRecord.rowNumber);
 }
