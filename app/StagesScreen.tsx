@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ImportDialog } from '../components/stages/import/ImportDialog';
@@ -7,6 +6,7 @@ import { StageActionsDialog } from '../components/stages/StageActionsDialog';
 import { StageCard } from '../components/stages/StageCard';
 import { StartStageDialog } from '../components/stages/StartStageDialog';
 import { Button } from '../components/ui/Button';
+import { CardList } from '../components/ui/CardList';
 import { Screen } from '../components/ui/Screen';
 import { LoadFailedView, LoadingView, StatusView } from '../components/ui/StatusView';
 import type { Stage, StageDraft } from '../src/core/regularity/stage';
@@ -68,10 +68,9 @@ export function StagesScreen({ navigation }: ScreenProps<'Stages'>): ReactElemen
         </StatusView>
       )}
       {hasStages && (
-        <FlashList
-          data={query.data}
-          keyExtractor={(stage) => stage.id}
-          renderItem={({ item: draft }) => (
+        <CardList
+          items={query.data}
+          renderCard={(draft) => (
             <StageCard
               draft={draft}
               onOpen={() => openEditor(draft.id)}

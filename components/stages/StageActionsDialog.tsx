@@ -6,7 +6,7 @@ import { useServices } from '../../src/hooks/useServices';
 import { spacing } from '../../src/theme';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
 import { Dialog } from '../ui/Dialog';
-import { DialogHeader } from './DialogHeader';
+import { DialogHeader } from '../ui/DialogHeader';
 import { OptionCard } from './OptionCard';
 import { RenameStageDialog } from './RenameStageDialog';
 

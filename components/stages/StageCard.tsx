@@ -41,7 +41,7 @@ export function StageCard({ draft, onOpen, onShowActions, onStart }: StageCardPr
       >
         <SpeedProfile
           rows={stage?.rows ?? []}
-          width={isLarge ? 200 : 76}
+          width={isLarge ? 104 : 76}
           height={isLarge ? 72 : 48}
         />
         <View style={styles.text}>
@@ -78,10 +78,10 @@ export function StageCard({ draft, onOpen, onShowActions, onStart }: StageCardPr
 
 const styles = StyleSheet.create({
   card: {
+    flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
-    marginBottom: spacing.sm,
     paddingRight: 12,
   },
   summary: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: 14 },

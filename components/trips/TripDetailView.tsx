@@ -42,7 +42,7 @@ export function TripDetailView({
       titleAccessory={
         <View style={styles.accessory}>
           <IconButton
-            icon="pencil"
+            icon="pencil-outline"
             iconSize={20}
             color="muted"
             label={t('common.rename')}

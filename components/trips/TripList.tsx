@@ -1,9 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import type { TripSummary } from '../../src/core/trip/summary';
-import { useSafeWindow } from '../../src/hooks/useSafeWindow';
-import { spacing } from '../../src/theme';
+import { CardList } from '../ui/CardList';
 import { TripRow } from './TripRow';
 
 interface TripListProps {
@@ -13,27 +10,12 @@ interface TripListProps {
 }
 
 export function TripList({ trips, onOpen, onDelete }: TripListProps): ReactElement {
-  const columnCount = useSafeWindow().isLarge ? 2 : 1;
   return (
-    <View style={styles.list}>
-      <FlashList
-        key={columnCount}
-        data={trips}
-        numColumns={columnCount}
-        keyExtractor={({ id }) => id}
-        // Otherwise a new first trip would be inserted above the visible area.
-        maintainVisibleContentPosition={{ disabled: true }}
-        renderItem={({ item }) => (
-          <View style={styles.cell}>
-            <TripRow trip={item} onOpen={() => onOpen(item)} onDelete={() => onDelete(item)} />
-          </View>
-        )}
-      />
-    </View>
+    <CardList
+      items={trips}
+      renderCard={(trip) => (
+        <TripRow trip={trip} onOpen={() => onOpen(trip)} onDelete={() => onDelete(trip)} />
+      )}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  list: { flex: 1, marginHorizontal: -spacing.xs },
-  cell: { paddingHorizontal: spacing.xs, paddingBottom: spacing.sm },
-});

@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import type { TripSummary } from '../../src/core/trip/summary';
 import { isTripOpen } from '../../src/core/trip/trip';
 import { useAppStore } from '../../src/hooks/useAppStore';
-import { spacing, type ColorName } from '../../src/theme';
-import { AppText } from '../ui/AppText';
-import { Icon, type IconName } from '../ui/Icon';
+import type { ColorName } from '../../src/theme';
+import type { IconName } from '../ui/Icon';
+import { StatusBadge } from '../ui/StatusBadge';
 
 type BadgeStatus = 'recording' | 'paused' | 'unsaved';
 
@@ -24,17 +23,6 @@ export function TripStatusBadge({ trip }: { trip: TripSummary }): ReactElement |
     return openTrip.status === 'recording' ? 'recording' : 'paused';
   });
   if (!isTripOpen(trip)) return null;
-  const { icon, color } = APPEARANCES[status];
-  return (
-    <View style={styles.badge}>
-      <Icon name={icon} size={11} color={color} />
-      <AppText variant="caption" color={color}>
-        {status === 'unsaved' ? t('trips.unsaved.status') : t(`common.status.${status}`)}
-      </AppText>
-    </View>
-  );
+  const label = status === 'unsaved' ? t('trips.unsaved.status') : t(`common.status.${status}`);
+  return <StatusBadge {...APPEARANCES[status]} label={label} />;
 }
-
-const styles = StyleSheet.create({
-  badge: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-});

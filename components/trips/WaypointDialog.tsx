@@ -12,7 +12,7 @@ import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
 import { Dialog } from '../ui/Dialog';
-import { IconButton } from '../ui/IconButton';
+import { DialogHeader } from '../ui/DialogHeader';
 import { TextDialog } from '../ui/TextDialog';
 import { joinDetails } from './joinDetails';
 import { LabeledValue } from './LabeledValue';
@@ -64,12 +64,7 @@ export function WaypointDialog({
   }
   return (
     <Dialog maxWidth={540} onDismiss={onClose}>
-      <View style={[styles.row, styles.header]}>
-        <AppText role="heading" variant="title" style={styles.flexible}>
-          {title}
-        </AppText>
-        <IconButton icon="close" label={t('common.close')} onPress={onClose} />
-      </View>
+      <DialogHeader title={title} onClose={onClose} />
       <WaypointValues waypoint={waypoint} />
       <View style={styles.row}>
         <Button
@@ -80,7 +75,7 @@ export function WaypointDialog({
         />
         <Button
           tone="primary"
-          icon="pencil"
+          icon="pencil-outline"
           label={waypoint.text ? t('trips.waypoint.editText') : t('trips.waypoint.addText')}
           onPress={() => setStep('edit')}
           style={styles.flexible}
@@ -126,6 +121,5 @@ function WaypointValues({ waypoint }: { waypoint: Waypoint }): ReactElement {
 const styles = StyleSheet.create({
   flexible: { flex: 1 },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  header: { marginTop: -spacing.sm, marginRight: -spacing.sm, marginBottom: -spacing.xs },
   values: { gap: 12, paddingBottom: spacing.sm },
 });

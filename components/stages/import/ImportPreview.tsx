@@ -77,9 +77,16 @@ export function ImportPreview({
                 {t('stages.import.ignored', { names: ignoredNames.join(', ') })}
               </AppText>
             )}
-            <AppText variant="caption" color={hasInferredColumns ? 'warning' : 'muted'}>
-              {t(hasInferredColumns ? 'stages.import.inferred' : 'stages.import.compare')}
-            </AppText>
+            {hasInferredColumns && (
+              <AppText variant="caption" color="warning">
+                {t('stages.import.inferred')}
+              </AppText>
+            )}
+            {!hasInferredColumns && ignoredNames.length === 0 && (
+              <AppText variant="caption" color="muted">
+                {t('stages.import.compare')}
+              </AppText>
+            )}
             {isUnitAssumed && (
               <View>
                 <AppText variant="caption" color="muted">
