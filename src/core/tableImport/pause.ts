@@ -75,7 +75,7 @@ export function parsePauseS(cellText: string, format: PauseFormat, rowNumber: nu
 
 /** True for a note such as "Pause 20 s" or "Stop 0:30", but not for "Stop sign in 200 m". */
 export function describesPause(text: string): boolean {
-  if (!/\d/.test(text) || !/[a-z]{3}/i.test(text)) return false;
+  if (!/[a-z]{3}/i.test(text) || !/\d/.test(text)) return false;
   const words = splitWords(text);
   const units = words.map(findUnit);
   const hasDuration = units.includes('s') || units.includes('min') || /\d(?::\d|['"])/.test(text);

@@ -51,8 +51,9 @@ export function isSpeedUnit(unit: CellUnit | null): boolean {
 
 /** The unit if `text` holds nothing else, as in `(km)`. */
 export function parseUnit(text: string): CellUnit | null {
+  if (/\d/.test(text)) return null;
   const [word, ...otherWords] = splitWords(text);
-  return word && otherWords.length === 0 && !/\d/.test(text) ? findUnit(word) : null;
+  return word && otherWords.length === 0 ? findUnit(word) : null;
 }
 
 /** Reads `5,25`, `5.25 km` or `km 5.25`. Returns null for anything else. */

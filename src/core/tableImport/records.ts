@@ -26,6 +26,7 @@ function normalizeText(text: string): string {
 
 /** Removes padding and a spreadsheet's text markers. A dash stands for an empty cell. */
 function cleanCell(cellText: string): string {
+  if (/^[\d.,]*$/.test(cellText)) return cellText;
   return cellText
     .replace(/\s+/g, ' ')
     .trim()
