@@ -48,6 +48,10 @@ describe.each(EXPORT_FORMAT_NAMES)('%s', (formatName) => {
     return parseExport(formatName, text).waypoints[0]!.text;
   }
 
+  test('text that looks like an entity is read back as it was typed', () => {
+    expect(readBackWaypointText('R&amp;D &lt;3')).toBe('R&amp;D &lt;3');
+  });
+
   test('every segment and position is read back within the rounding', () => {
     fc.assert(
       fc.property(track, (segments) => {

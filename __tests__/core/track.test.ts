@@ -38,3 +38,8 @@ test('the outline stays small on a long trip', () => {
     96,
   );
 });
+
+test('a duplicated fix is stored once', () => {
+  const { trips } = recordFixes(createSteadyFixes(3).flatMap((fix) => [fix, fix]));
+  expect(trips.at(-1)!.trackTail).toBe(trips.at(-2)!.trackTail);
+});

@@ -198,3 +198,31 @@ describe('Note +', () => {
     expectValue('note', '0');
   });
 });
+
+test('the offer of Undo returns after the notice of a waypoint', async () => {
+  const app = await launchRecordingApp();
+  await app.drive(500);
+  await pressAndConfirm(app, 'Reset partial');
+  await press('Waypoint');
+  await app.park(4);
+  await press('Undo');
+  expectValue('partial', '0.50');
+});
+
+test('choosing a counting mode keeps a distance that is being typed', async () => {
+  await launchRecordingApp();
+  await pressTile('total');
+  await typeOnKeypad('7.5');
+  await press('Hold');
+  await press('Set');
+  expectValue('total', '7.50');
+});
+
+test('the offer’s duration leaves out a gap from before Reset total', async () => {
+  const app = await launchRecordingApp();
+  await driveThroughTunnel(app);
+  await pressAndConfirm(app, 'Reset total');
+  await press('Reset both');
+  await driveThroughTunnel(app);
+  expect(screen.getByText('GPS lost for 1:41')).toBeOnTheScreen();
+});

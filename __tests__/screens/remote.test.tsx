@@ -66,3 +66,11 @@ test('assigning a key takes it from its previous command', async () => {
   await assignKey(app, 'Next note', 'Enter');
   expect(screen.getByLabelText('Reset partial: No key')).toBeOnTheScreen();
 });
+
+test('keys do not change a read-only dashboard', async () => {
+  const app = await launchRecordingApp();
+  app.platform.location.settings.permission = 'denied';
+  await act(() => app.services.location.refreshAccess());
+  await pressKey(app, 'ArrowUp');
+  expectValue('partial', '0.00');
+});

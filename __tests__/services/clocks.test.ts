@@ -40,3 +40,31 @@ test('setting the phone’s clock back does not stop the counters', async () => 
   await driveSeconds(19);
   expect(services.stores.session.getState().trip.counters.partial.countedM).toBeCloseTo(500);
 });
+
+test('a backlog delivered one fix at a time is placed before a reset that it precedes', async () => {
+  const { services, vehicle, wait } = await launchRecording();
+  const backlog = [];
+  const lastTimestampMs = services.stores.session.getState().receiver.odometer!.lastFix.timestampMs;
+  for (let second = 1; second <= 20; second++) {
+    vehicle.advance(25);
+    backlog.push(vehicle.createFix(lastTimestampMs + second * 1000, 25));
+  }
+  await wait(19_000);
+  services.counters.pressResetPartial();
+  await wait(1000);
+  services.counters.pressResetPartial();
+  for (const fix of backlog) await services.recording.handleFixes([fix]);
+  expect(services.stores.readings.getState().partialM).toBeCloseTo(25);
+});
+
+test('setting the clock back after a reset during a pause does not stop the partial', async () => {
+  const { services, wait, driveSeconds } = await launchRecording();
+  services.recording.pauseRecording();
+  services.counters.pressResetPartial();
+  await wait(500);
+  services.counters.pressResetPartial();
+  services.recording.startRecording();
+  jest.setSystemTime(Date.now() - 3_600_000);
+  await driveSeconds(21);
+  expect(services.stores.session.getState().trip.counters.partial.countedM).toBeCloseTo(500);
+});

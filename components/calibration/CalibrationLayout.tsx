@@ -44,7 +44,7 @@ export function CalibrationLayout({
 }
 
 const styles = StyleSheet.create({
-  panes: { flex: 1, flexDirection: 'row', gap: spacing.sm, maxHeight: 560, marginVertical: 'auto' },
+  panes: { flex: 1, flexDirection: 'row', gap: spacing.sm },
   form: { flex: 2, gap: spacing.sm },
   cards: { flex: 1, flexDirection: 'row', gap: spacing.sm },
   keypad: { flex: 1 },

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { isCalibrating } from '../../src/core/calibration/calibrationRun';
 import { computeFactor } from '../../src/core/calibration/factor';
 import { UNKNOWN_VALUE } from '../../src/core/format/formatter';
 import {
@@ -34,7 +35,8 @@ export function DrivenCalibration({ onSave, onCancel }: CalibrationFormProps): R
     officialDistance === null ? null : convertToMeters(officialDistance, unit),
   );
   const isMeasured = 'factor' in result || result.status === 'needsDistance';
-  const isWaiting = run?.isMeasuring && !run.hasFirstFix;
+  const isMeasuring = isCalibrating(run);
+  const isWaiting = useAppStore('session', ({ receiver }) => receiver.odometer === null);
 
   function renderActions(): ReactElement {
     if (isMeasured) {
@@ -48,7 +50,7 @@ export function DrivenCalibration({ onSave, onCancel }: CalibrationFormProps): R
       );
     }
     const buttonProps = { tone: 'primary', style: styles.mainButton } as const;
-    if (run?.isMeasuring) {
+    if (isMeasuring) {
       const label = t('settings.calibration.stop');
       return (
         <Button {...buttonProps} icon="stop" label={label} onPress={recording.stopCalibrationRun} />
@@ -78,7 +80,7 @@ export function DrivenCalibration({ onSave, onCancel }: CalibrationFormProps): R
             label={t(isWaiting ? 'settings.calibration.waiting' : 'settings.calibration.measured')}
             text={formatDistance(run?.measuredM ?? 0, 3)}
             unit={unit}
-            isActive={run?.isMeasuring}
+            isActive={isMeasuring}
           />
           <StepCard
             testID="calibration-official"

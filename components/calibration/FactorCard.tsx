@@ -17,6 +17,7 @@ import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { FitText } from '../ui/FitText';
 import { Icon } from '../ui/Icon';
+import { LARGE_LABEL_STYLE } from './StepCard';
 
 const ERROR_STATUSES: readonly FactorResult['status'][] = ['signalLost', 'tooShort', 'outOfRange'];
 
@@ -32,7 +33,7 @@ export function FactorCard({ result }: { result: FactorResult }): ReactElement {
   function describeResult(): string {
     if (result.status !== 'valid') {
       return t(`settings.calibration.status.${result.status}`, {
-        distance: `${formatDistance(MIN_CALIBRATION_DISTANCE_M, 3)} ${unit}`,
+        distance: `${formatDistance(MIN_CALIBRATION_DISTANCE_M, 3)}\u00a0${unit}`,
         min: formatNumber(MIN_CALIBRATION_FACTOR, 3),
         max: formatNumber(MAX_CALIBRATION_FACTOR, 3),
       });
@@ -57,14 +58,14 @@ export function FactorCard({ result }: { result: FactorResult }): ReactElement {
     >
       {'factor' in result ? (
         <View style={styles.factor}>
-          <AppText variant="label" color="muted">
+          <AppText variant="label" color="muted" style={isLarge && LARGE_LABEL_STYLE}>
             {t('settings.calibration.newFactor')}
           </AppText>
           <FitText
             testID="calibration-factor"
             text={formatNumber(result.factor, FACTOR_DECIMAL_COUNT)}
             color={hasError ? 'danger' : 'text'}
-            maxFontSize={isLarge ? 96 : 56}
+            maxFontSize={isLarge ? 120 : 56}
           />
         </View>
       ) : (
@@ -74,7 +75,7 @@ export function FactorCard({ result }: { result: FactorResult }): ReactElement {
           color={color}
         />
       )}
-      <AppText color={color} style={[styles.message, { fontSize: isLarge ? 20 : 14 }]}>
+      <AppText color={color} style={[styles.message, { fontSize: isLarge ? 24 : 14 }]}>
         {describeResult()}
       </AppText>
     </Card>

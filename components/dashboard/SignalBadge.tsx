@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAppStore } from '../../src/hooks/useAppStore';
 import { useColors } from '../../src/hooks/useColors';
 import { useDashboardMetrics } from '../../src/hooks/useDashboardMetrics';
-import { getLocationProblem } from '../../src/store/locationState';
+import { useIsGpsAvailable } from '../../src/hooks/useDashboardState';
 import { radius, touchSize, type ColorName } from '../../src/theme';
 import { FitText } from '../ui/FitText';
 import { Icon, type IconName } from '../ui/Icon';
@@ -26,12 +26,12 @@ export function SignalBadge(): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
   const { scale } = useDashboardMetrics();
-  const hasProblem = useAppStore('location', (state) => getLocationProblem(state) !== null);
+  const isGpsAvailable = useIsGpsAvailable();
   const signalStatus = useAppStore('readings', (readings) => readings.signalStatus);
   const accuracy = useAppStore('session', ({ receiver }) =>
     formatAccuracy((receiver.inaccurateFix ?? receiver.odometer?.lastFix)?.accuracyM),
   );
-  const status = hasProblem ? 'unavailable' : signalStatus;
+  const status = isGpsAvailable ? signalStatus : 'unavailable';
   const appearance = APPEARANCES[status];
   const textProps = {
     font: 'text',

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useAppStore } from '../../src/hooks/useAppStore';
 import { useDashboardMetrics } from '../../src/hooks/useDashboardMetrics';
-import { useHasPermission, useIsSignalOutdated } from '../../src/hooks/useDashboardState';
+import { useIsGpsAvailable, useIsSignalOutdated } from '../../src/hooks/useDashboardState';
 import { useFormatter } from '../../src/hooks/useFormatter';
 import { Card } from '../ui/Card';
 import { FitText } from '../ui/FitText';
@@ -12,11 +12,12 @@ import { TileLabel } from './TileLabel';
 export function SpeedTile(): ReactElement {
   const { t } = useTranslation();
   const { formatSpeed, speedSymbol } = useFormatter();
-  const { scale, isNarrow } = useDashboardMetrics();
-  const hasPermission = useHasPermission();
+  const { scale, isNarrow, isLarge } = useDashboardMetrics();
+  const isGpsAvailable = useIsGpsAvailable();
   const isOutdated = useIsSignalOutdated();
   const text = useAppStore('session', ({ receiver }) => formatSpeed(receiver.speedMps));
-  const digitSize = (isNarrow ? 92 : 108) * scale;
+  const phoneDigitSize = isNarrow ? 92 : 108;
+  const digitSize = isLarge ? 190 : phoneDigitSize;
 
   return (
     <Card accessible style={[styles.tile, { padding: 10 * scale, paddingBottom: 2 * scale }]}>
@@ -24,10 +25,10 @@ export function SpeedTile(): ReactElement {
       <FitText
         testID="speed-value"
         align="right"
-        text={hasPermission ? text : t('dashboard.signal.unavailable')}
-        color={isOutdated || !hasPermission ? 'muted' : 'text'}
-        maxFontSize={hasPermission ? digitSize : digitSize / 2.5}
-        style={[styles.digits, { maxHeight: digitSize }]}
+        text={isGpsAvailable ? text : t('dashboard.signal.unavailable')}
+        color={isOutdated || !isGpsAvailable ? 'muted' : 'text'}
+        maxFontSize={isGpsAvailable ? digitSize : digitSize / 2.5}
+        style={[styles.digits, !isLarge && { maxHeight: digitSize }]}
       />
     </Card>
   );

@@ -14,7 +14,7 @@ import { TileLabel } from './TileLabel';
 /** Replaces the target buttons during a stage. It uses the dashboard's unit, like the counters. */
 export function StageSpeeds(): ReactElement {
   const { t } = useTranslation();
-  const { scale } = useDashboardMetrics();
+  const { scale, isNarrow } = useDashboardMetrics();
   const { formatCompactNumber, formatDistance, speedSymbol, unit } = useFormatter();
   const formatSpeed = (speedMps: number): string =>
     formatCompactNumber(convertFromMps(speedMps, unit), 2);
@@ -25,6 +25,7 @@ export function StageSpeeds(): ReactElement {
   const remaining = useAppStore('readings', ({ stage }) =>
     stage && stage.remainingM !== null ? formatDistance(stage.remainingM) : null,
   );
+  const pauseS = useAppStore('readings', ({ stage }) => stage?.nextPauseS ?? 0);
   const valueSizes = { maxFontSize: 27 * scale, suffixFontSize: 12 * scale };
   const lastSectionText = remaining === null ? UNKNOWN_VALUE : t('dashboard.stage.end');
 
@@ -48,11 +49,20 @@ export function StageSpeeds(): ReactElement {
       </Card>
       <Card accessible style={[styles.next, { paddingHorizontal: 10 * scale }]}>
         <View style={styles.value}>
-          <TileLabel label={t('dashboard.stage.next')} />
+          {pauseS > 0 ? (
+            <TileLabel
+              color="warning"
+              label={t('dashboard.stage.nextWithPause', {
+                seconds: formatCompactNumber(pauseS, 1),
+              })}
+            />
+          ) : (
+            <TileLabel label={t('dashboard.stage.next')} />
+          )}
           <FitText
             testID="stage-next-speed"
             text={nextSpeed ?? lastSectionText}
-            suffix={nextSpeed === null ? undefined : speedSymbol}
+            suffix={nextSpeed === null || isNarrow ? undefined : speedSymbol}
             {...valueSizes}
           />
         </View>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAppStore } from '../../src/hooks/useAppStore';
 import { useDashboardMetrics } from '../../src/hooks/useDashboardMetrics';
-import { getLocationProblem } from '../../src/store/locationState';
+import { useIsGpsAvailable } from '../../src/hooks/useDashboardState';
 import type { Session } from '../../src/store/stores';
 import type { ColorName } from '../../src/theme';
 import { FitText } from '../ui/FitText';
@@ -18,17 +18,17 @@ const APPEARANCES: Record<Status, { icon: IconName; color: ColorName }> = {
   paused: { icon: 'pause', color: 'warning' },
 };
 
-function getStatus({ trip, receiver }: Session, hasLocationProblem: boolean): Status {
+function getStatus({ trip, receiver }: Session, isGpsAvailable: boolean): Status {
   if (trip.status === 'recording')
-    return receiver.odometer && !hasLocationProblem ? 'recording' : 'waiting';
+    return receiver.odometer && isGpsAvailable ? 'recording' : 'waiting';
   return trip.status === 'paused' ? 'paused' : 'idle';
 }
 
 export function TripStatusLabel(): ReactElement {
   const { t } = useTranslation();
   const { scale } = useDashboardMetrics();
-  const hasLocationProblem = useAppStore('location', (state) => getLocationProblem(state) !== null);
-  const status = useAppStore('session', (session) => getStatus(session, hasLocationProblem));
+  const isGpsAvailable = useIsGpsAvailable();
+  const status = useAppStore('session', (session) => getStatus(session, isGpsAvailable));
   const { icon, color } = APPEARANCES[status];
   return (
     <View style={styles.row}>

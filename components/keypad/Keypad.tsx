@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import type { KeypadKey } from '../../src/core/format/keypadInput';
 import { useFormatter } from '../../src/hooks/useFormatter';
+import { useSafeWindow } from '../../src/hooks/useSafeWindow';
 import { spacing } from '../../src/theme';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
@@ -27,6 +28,7 @@ interface KeypadProps {
 export function Keypad({ hasDecimalKey, onKeyPress, disabled, style }: KeypadProps): ReactElement {
   const { t } = useTranslation();
   const { decimalSeparator } = useFormatter();
+  const keySize = useSafeWindow().isLarge ? 40 : 28;
   const labels: Partial<Record<KeypadKey, string>> = {
     '.': t('common.keypad.decimal'),
     delete: t('common.keypad.delete'),
@@ -45,9 +47,9 @@ export function Keypad({ hasDecimalKey, onKeyPress, disabled, style }: KeypadPro
         style={styles.key}
       >
         {key === 'delete' ? (
-          <Icon name="backspace-outline" size={26} />
+          <Icon name="backspace-outline" size={keySize} />
         ) : (
-          <AppText variant="number" style={styles.digit}>
+          <AppText variant="number" style={{ fontSize: keySize }}>
             {key === '.' ? decimalSeparator : key}
           </AppText>
         )}
@@ -70,5 +72,4 @@ const styles = StyleSheet.create({
   keypad: { gap: spacing.tile },
   row: { flex: 1, flexDirection: 'row', gap: spacing.tile },
   key: { flex: 1, alignItems: 'center', justifyContent: 'center', paddingHorizontal: 1 },
-  digit: { fontSize: 28 },
 });

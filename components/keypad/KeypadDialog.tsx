@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { KeypadKey } from '../../src/core/format/keypadInput';
+import { useSafeWindow } from '../../src/hooks/useSafeWindow';
 import { spacing } from '../../src/theme';
 import { AppText } from '../ui/AppText';
 import { Dialog } from '../ui/Dialog';
@@ -24,9 +25,10 @@ export function KeypadDialog({
   children,
   ...actionProps
 }: KeypadDialogProps): ReactElement {
+  const { isLarge } = useSafeWindow();
   return (
-    <Dialog maxWidth={660} onDismiss={actionProps.onCancel}>
-      <View style={styles.panes}>
+    <Dialog maxWidth={isLarge ? 860 : 660} onDismiss={actionProps.onCancel}>
+      <View style={[styles.panes, { height: isLarge ? 420 : 304 }]}>
         <View style={styles.form}>
           <View style={styles.header}>
             <AppText role="heading" variant="title" style={styles.title}>
@@ -46,7 +48,7 @@ export function KeypadDialog({
 }
 
 const styles = StyleSheet.create({
-  panes: { flexDirection: 'row', flexShrink: 1, gap: spacing.md, height: 304 },
+  panes: { flexDirection: 'row', flexShrink: 1, gap: spacing.md },
   form: { flex: 3, gap: spacing.sm },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   title: { flexGrow: 1, flexShrink: 1 },

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useColors } from '../../src/hooks/useColors';
+import { useSafeWindow } from '../../src/hooks/useSafeWindow';
 import { radius, spacing } from '../../src/theme';
 import { FitText } from '../ui/FitText';
 
@@ -15,12 +16,14 @@ interface NumberFieldProps {
 /** The value that the keypad beside it edits. */
 export function NumberField({ text, suffix, hasError, children }: NumberFieldProps): ReactElement {
   const colors = useColors();
+  const scale = useSafeWindow().isLarge ? 1.8 : 1;
   return (
     <View
       aria-live="polite"
       style={[
         styles.field,
         {
+          height: 76 * scale,
           backgroundColor: colors.background,
           borderColor: hasError ? colors.danger : colors.accent,
         },
@@ -32,8 +35,8 @@ export function NumberField({ text, suffix, hasError, children }: NumberFieldPro
         align="right"
         text={text}
         suffix={suffix}
-        suffixFontSize={18}
-        maxFontSize={54}
+        suffixFontSize={18 * scale}
+        maxFontSize={54 * scale}
         style={styles.value}
       />
     </View>
@@ -45,7 +48,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     flexShrink: 1,
-    height: 76,
     minHeight: 52,
     gap: spacing.sm,
     paddingHorizontal: spacing.md,

@@ -1,7 +1,7 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { formatClockTime, formatDuration } from '../../src/core/format/duration';
+import { formatClockTime, formatCountdown, formatDuration } from '../../src/core/format/duration';
 import {
   applyTimeKey,
   createKeypadInput,
@@ -51,7 +51,7 @@ export function TimeDialog({
     if (isInvalid) return t('common.timeDialog.invalid');
     if (timeMs === null) return t('common.timeDialog.hint');
     return timeMs > nowMs
-      ? t('common.timeDialog.startsIn', { duration: formatDuration(timeMs - nowMs + 999) })
+      ? t('common.timeDialog.startsIn', { duration: formatCountdown(timeMs - nowMs) })
       : t('common.timeDialog.startedAgo', { duration: formatDuration(nowMs - timeMs) });
   }
 

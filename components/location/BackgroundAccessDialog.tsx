@@ -16,7 +16,9 @@ export function BackgroundAccessDialog(): ReactElement | null {
     'location',
     (state) => state.permission === 'granted' && state.backgroundPermission !== 'granted',
   );
-  if (!isMeasuringNow || hasSeenExplanation || !canAsk) return null;
+  // It would cover the counters at a start line. The warning notice shows meanwhile.
+  const hasStage = useAppStore('session', ({ trip }) => trip.stageRun !== null);
+  if (!isMeasuringNow || hasStage || hasSeenExplanation || !canAsk) return null;
 
   const close = (): void => settings.update({ hasSeenBackgroundExplanation: true });
   return (

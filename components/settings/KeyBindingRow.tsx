@@ -57,6 +57,7 @@ export function KeyBindingRow({ command }: { command: KeyCommand }): ReactElemen
           <ConfirmDialog
             title={t('settings.remote.pressKey')}
             body={t('settings.remote.pressKeyDescription', { command: title })}
+            isDestructive
             confirmLabel={t('settings.remote.clear')}
             onConfirm={() => saveKey(null)}
             onCancel={() => setIsListening(false)}

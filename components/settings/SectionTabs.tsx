@@ -75,6 +75,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
     paddingLeft: 10,
+    paddingRight: spacing.xs,
     borderRadius: radius.card,
   },
   unselectedTab: { paddingLeft: 11 },

@@ -71,7 +71,7 @@ export const MIGRATIONS: readonly string[] = [
   CREATE TABLE stage_samples (
     run_id TEXT NOT NULL REFERENCES stage_runs (id) ON DELETE CASCADE,
     distance_m REAL NOT NULL,
-    deviation_s REAL NOT NULL,
+    elapsed_s REAL NOT NULL,
     PRIMARY KEY (run_id, distance_m)
   ) WITHOUT ROWID;
   `,

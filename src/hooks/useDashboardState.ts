@@ -1,9 +1,14 @@
 import { isTripOpen } from '../core/trip/trip';
+import { getLocationProblem } from '../store/locationState';
 import { useAppStore } from './useAppStore';
 
 /** Without location permission the dashboard is read-only. */
 export function useHasPermission(): boolean {
   return useAppStore('location', ({ permission }) => permission === 'granted');
+}
+
+export function useIsGpsAvailable(): boolean {
+  return useAppStore('location', (state) => getLocationProblem(state) === null);
 }
 
 export function useIsTripOpen(): boolean {

@@ -102,7 +102,7 @@ export function createServices(platform: Platform): Services {
     dispose() {
       location.dispose();
       tones.dispose();
-      feedback.dismissFeedback();
+      feedback.dispose();
     },
   };
 }

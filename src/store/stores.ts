@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { CalibrationRun } from '../core/calibration/calibrationRun';
+import { isCalibrating, type CalibrationRun } from '../core/calibration/calibrationRun';
 import { INITIAL_RECEIVER, type Receiver, type SignalStatus } from '../core/gps/receiver';
 import { settingsSchema, type Settings } from '../core/settings/settings';
 import { timersSchema, type Timers } from '../core/settings/timers';
@@ -64,5 +64,5 @@ export function createStores(nowMs: number): Stores {
 
 /** True while fixes are needed even if the app is hidden. */
 export function isMeasuring({ trip, calibrationRun }: Session): boolean {
-  return trip.status === 'recording' || calibrationRun?.isMeasuring === true;
+  return trip.status === 'recording' || isCalibrating(calibrationRun);
 }

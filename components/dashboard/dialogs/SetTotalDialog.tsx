@@ -36,9 +36,9 @@ export function SetTotalDialog({ capturedTotalM, onClose }: SetTotalDialogProps)
   const { counters } = useServices();
   const { formatDistance, formatSignedNumber, decimalSeparator, unit } = useFormatter();
   const capturedText = formatDistance(capturedTotalM);
-  const [input, setInput] = useState(() =>
-    createKeypadInput(capturedText.replace(decimalSeparator, '.')),
-  );
+  const initialText = capturedText.replace(decimalSeparator, '.');
+  const [input, setInput] = useState(() => createKeypadInput(initialText));
+  const isEdited = input.text !== initialText;
   const distance = parseKeypadInput(input);
 
   function stepDistance(step: number): void {
@@ -79,7 +79,7 @@ export function SetTotalDialog({ capturedTotalM, onClose }: SetTotalDialogProps)
           </TouchableCard>
         ))}
       </View>
-      <CountingModeButtons onClose={onClose} />
+      <CountingModeButtons onModeChange={() => !isEdited && onClose()} />
     </KeypadDialog>
   );
 }
@@ -103,8 +103,8 @@ function DrivenSinceCapture(): ReactElement {
   );
 }
 
-/** A mode applies at the tap. The dialog then closes, so that the counters are visible. */
-function CountingModeButtons({ onClose }: { onClose: () => void }): ReactElement {
+/** A mode applies at the tap. The dialog then closes, unless it holds a typed distance. */
+function CountingModeButtons({ onModeChange }: { onModeChange: () => void }): ReactElement {
   const { t } = useTranslation();
   const { counters } = useServices();
   const currentMode = useAppStore('session', ({ trip }) => trip.modeHistory.current);
@@ -125,7 +125,7 @@ function CountingModeButtons({ onClose }: { onClose: () => void }): ReactElement
             onPress={() => {
               if (mode === currentMode) return;
               counters.setCountingMode(mode);
-              onClose();
+              onModeChange();
             }}
             style={[styles.button, styles.modeButton]}
           >

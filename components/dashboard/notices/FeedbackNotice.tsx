@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatClockTime } from '../../../src/core/format/duration';
 import { useFormatter } from '../../../src/hooks/useFormatter';
 import { useServices } from '../../../src/hooks/useServices';
 import type { Feedback } from '../../../src/store/interaction';
@@ -9,7 +8,7 @@ import { Notice } from '../../ui/Notice';
 export function FeedbackNotice({ feedback }: { feedback: Feedback }): ReactElement {
   const { t } = useTranslation();
   const services = useServices();
-  const { formatDistance, decimalSeparator, unit } = useFormatter();
+  const { formatDistance, formatSplitTime, unit } = useFormatter();
 
   switch (feedback.kind) {
     case 'waypointSaved':
@@ -30,8 +29,7 @@ export function FeedbackNotice({ feedback }: { feedback: Feedback }): ReactEleme
       );
     case 'coordinatesCopied':
       return <Notice tone="success" title={t('dashboard.coordinates.copied')} />;
-    case 'split': {
-      const tenths = Math.floor(feedback.rallyTimeMs / 100) % 10;
+    case 'split':
       return (
         <Notice
           tone="accent"
@@ -40,12 +38,11 @@ export function FeedbackNotice({ feedback }: { feedback: Feedback }): ReactEleme
             partial: formatDistance(feedback.partialM),
           })}
           body={t('dashboard.split.time', {
-            time: `${formatClockTime(feedback.rallyTimeMs)}${decimalSeparator}${tenths}`,
+            time: formatSplitTime(feedback.rallyTimeMs),
           })}
           onDismiss={services.feedback.dismissFeedback}
         />
       );
-    }
     case 'corrected': {
       const isPartialOnly =
         feedback.correction === 'resetPartial' || feedback.correction === 'nudge';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatDuration } from '../../../src/core/format/duration';
-import { getGapOfferM } from '../../../src/core/trip/corrections';
+import { getGapOfferDurationMs, getGapOfferM } from '../../../src/core/trip/corrections';
 import { useAppStore } from '../../../src/hooks/useAppStore';
 import { useFormatter } from '../../../src/hooks/useFormatter';
 import { useServices } from '../../../src/hooks/useServices';
@@ -13,7 +13,7 @@ export function GapNotice(): ReactElement {
   const { formatSignedDistance, unit } = useFormatter();
   const distance = useAppStore('session', ({ trip }) => formatSignedDistance(getGapOfferM(trip)));
   const duration = useAppStore('session', ({ trip }) =>
-    formatDuration(trip.gaps.reduce((sumMs, gap) => sumMs + gap.durationMs, 0)),
+    formatDuration(getGapOfferDurationMs(trip)),
   );
   return (
     <Notice

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { TileId } from '../../../src/core/settings/tiles';
 import { useDashboardMetrics } from '../../../src/hooks/useDashboardMetrics';
-import { useHasPermission } from '../../../src/hooks/useDashboardState';
+import { useIsGpsAvailable } from '../../../src/hooks/useDashboardState';
 import { spacing, type ColorName } from '../../../src/theme';
 import { FitText } from '../../ui/FitText';
 import { TileLabel } from '../TileLabel';
@@ -51,10 +51,10 @@ export function TileValue({
   );
 }
 
-/** A value that comes from the receiver, and reads "No GPS" without permission. */
+/** A value that comes from the receiver, and reads "No GPS" while location is unavailable. */
 export function GpsTileValue(props: TileValueProps): ReactElement {
   const { t } = useTranslation();
-  if (useHasPermission()) return <TileValue {...props} />;
+  if (useIsGpsAvailable()) return <TileValue {...props} />;
   return (
     <TileValue
       {...props}

@@ -27,12 +27,12 @@ export function RunReviewDialog({ run, onClose }: RunReviewDialogProps): ReactEl
   const { isLarge } = useSafeWindow();
   const query = useQuery(
     useCallback(async () => {
-      const samples = await stages.listRunSamples(run.id);
+      const samples = await stages.listRunSamples(run);
       return {
         statistics: computeRunStatistics(samples),
         chartSamples: downsampleDeviations(samples, MAX_CHART_SAMPLE_COUNT),
       };
-    }, [stages, run.id]),
+    }, [stages, run]),
   );
 
   function renderContent(): ReactElement {

@@ -1,6 +1,6 @@
 import { createSpeedTable } from '../../../src/core/regularity/speedTable';
 import type { Stage } from '../../../src/core/regularity/stage';
-import type { DeviationSample } from '../../../src/core/regularity/stageRun';
+import type { DeviationSample } from '../../../src/core/regularity/runReview';
 import { convertFromMeters, convertFromMps, convertToMeters } from '../../../src/core/units';
 import type { BoxSize } from '../../../src/hooks/useBoxSize';
 

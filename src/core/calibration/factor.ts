@@ -1,4 +1,4 @@
-import type { CalibrationRun } from './calibrationRun';
+import { isCalibrating, type CalibrationRun } from './calibrationRun';
 
 export const MIN_CALIBRATION_FACTOR = 0.9;
 export const MAX_CALIBRATION_FACTOR = 1.1;
@@ -24,8 +24,8 @@ export function checkFactor(factor: number | null): FactorResult {
 
 export function computeFactor(run: CalibrationRun | null, officialM: number | null): FactorResult {
   if (!run) return { status: 'ready' };
-  if (run.skippedM > 0) return { status: 'signalLost' };
-  if (run.isMeasuring) return { status: 'measuring' };
+  if (run.hasLostSignal) return { status: 'signalLost' };
+  if (isCalibrating(run)) return { status: 'measuring' };
   if (Math.round(run.measuredM) < MIN_CALIBRATION_DISTANCE_M) return { status: 'tooShort' };
   return officialM === null ? { status: 'needsDistance' } : checkFactor(officialM / run.measuredM);
 }

@@ -11,9 +11,14 @@ export function formatDuration(durationMs: number): string {
   return hours > 0 ? `${hours}:${padTwoDigits(minutes)}:${seconds}` : `${minutes}:${seconds}`;
 }
 
+/** Rounds up, so that it reads 0:00 only when no time remains. */
+export function formatCountdown(remainingMs: number): string {
+  return formatDuration(Math.ceil(remainingMs / 1000) * 1000);
+}
+
 /** Counts down as −0:02, −0:01 and reads 0:00 exactly at the start. */
 export function formatSignedDuration(durationMs: number): string {
-  if (durationMs < 0) return `−${formatDuration(Math.ceil(-durationMs / 1000) * 1000)}`;
+  if (durationMs < 0) return `−${formatCountdown(-durationMs)}`;
   return `${durationMs < 1000 ? '' : '+'}${formatDuration(durationMs)}`;
 }
 

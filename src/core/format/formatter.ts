@@ -1,6 +1,6 @@
 import type { Language } from '../settings/settings';
 import { convertFromMeters, convertFromMps, METERS_PER_FOOT, type DistanceUnit } from '../units';
-import { formatDuration } from './duration';
+import { formatClockTime, formatDuration } from './duration';
 
 /** Shown in place of a value that is unknown. */
 export const UNKNOWN_VALUE = '—';
@@ -38,6 +38,8 @@ export interface Formatter {
   formatHeight: (heightM: number | null) => string;
   /** `MM:SS.t`, or `H:MM:SS.t` from one hour. Hundredths are dropped. */
   formatStopwatch: (durationMs: number) => string;
+  /** Local time as `HH:MM:SS.t`. */
+  formatSplitTime: (timeMs: number) => string;
   formatDate: (timeMs: number) => string;
 }
 
@@ -71,6 +73,9 @@ function createFormatter(language: Language, unit: DistanceUnit): Formatter {
   const formatNumber = (value: number, decimalCount = 0): string =>
     formatWithSign(value, decimalCount, '');
 
+  const formatTenths = (timeMs: number): string =>
+    `${decimalSeparator}${Math.floor(timeMs / 100) % 10}`;
+
   return {
     unit,
     speedSymbol: SPEED_SYMBOLS[unit],
@@ -92,7 +97,8 @@ function createFormatter(language: Language, unit: DistanceUnit): Formatter {
         ? UNKNOWN_VALUE
         : formatNumber(unit === 'mi' ? heightM / METERS_PER_FOOT : heightM),
     formatStopwatch: (durationMs) =>
-      `${formatDuration(durationMs).padStart(5, '0')}${decimalSeparator}${Math.floor(durationMs / 100) % 10}`,
+      formatDuration(durationMs).padStart(5, '0') + formatTenths(durationMs),
+    formatSplitTime: (timeMs) => formatClockTime(timeMs) + formatTenths(timeMs),
     formatDate: (timeMs) => dateFormat.format(timeMs),
   };
 }

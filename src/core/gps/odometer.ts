@@ -5,6 +5,8 @@ import { extendStreak, hasStreakTimedOut, type RejectionStreak } from './rejecti
 import { deriveSpeedMps, slideSpeedWindow, type DistanceSample } from './speed';
 
 const MAX_GAP_MS = 60_000;
+/** A shorter gap is drift at a standstill, and less than the counters' last digit. */
+export const MIN_SIGNIFICANT_GAP_M = 10;
 /** The speed at the end of a longer step says little about the step as a whole. */
 const MAX_SHORT_STEP_MS = 5000;
 

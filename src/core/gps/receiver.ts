@@ -4,6 +4,7 @@ import { advanceOdometer, type Odometer, type Step } from './odometer';
 
 export const NO_FIX_TIMEOUT_MS = 5000;
 const CLOCK_OFFSET_SAMPLE_COUNT = 10;
+const MIN_SAMPLE_INTERVAL_MS = 50;
 
 /** Everything known from the stream of fixes, with or without a trip. */
 export interface Receiver {
@@ -64,10 +65,13 @@ export function receiveFixes(
 
   const newestStep = steps.at(-1);
   if (!newestStep) return { receiver, steps: [] };
-  const clockOffsetsMs = [
-    ...receiver.clockOffsetsMs,
+  const isBurst =
+    receivedAtMs - (initialReceiver.lastAcceptedAtMs ?? -Infinity) < MIN_SAMPLE_INTERVAL_MS;
+  const clockOffsetsMs = addClockOffset(
+    receiver.clockOffsetsMs,
     receivedAtMs - newestStep.fix.timestampMs,
-  ].slice(-CLOCK_OFFSET_SAMPLE_COUNT);
+    isBurst,
+  );
   // Delivery latency only ever adds to a sample, so the smallest is the best estimate.
   const clockOffsetMs = Math.min(...clockOffsetsMs);
   return {
@@ -77,6 +81,18 @@ export function receiveFixes(
       return { ...step, startMs: endMs - step.durationMs, endMs, receivedAtMs };
     }),
   };
+}
+
+/** A burst of deliveries is a backlog. It shares one sample, so it cannot displace the timely ones. */
+function addClockOffset(
+  offsetsMs: readonly number[],
+  offsetMs: number,
+  isBurst: boolean,
+): number[] {
+  const lastOffsetMs = offsetsMs.at(-1);
+  if (isBurst && lastOffsetMs !== undefined)
+    return [...offsetsMs.slice(0, -1), Math.min(lastOffsetMs, offsetMs)];
+  return [...offsetsMs, offsetMs].slice(-CLOCK_OFFSET_SAMPLE_COUNT);
 }
 
 function acceptStep(

@@ -1,6 +1,16 @@
-import type { DeviationSample } from './stageRun';
+import { computeIdealTimeS, createSpeedTable } from './speedTable';
+import type { Stage } from './stage';
+import type { StageSample } from './stageRun';
 
 export const TOLERANCE_S = 1;
+
+export type RecordedSample = Pick<StageSample, 'distanceM' | 'elapsedS'>;
+
+export interface DeviationSample {
+  distanceM: number;
+  /** Positive when ahead. */
+  deviationS: number;
+}
 
 export interface RunStatistics {
   /** The mean of the absolute deviation over distance, so that early and late do not cancel. */
@@ -8,6 +18,20 @@ export interface RunStatistics {
   worstSample: DeviationSample;
   /** The fraction of the distance within ±TOLERANCE_S. */
   withinToleranceFraction: number;
+}
+
+/** Compares `samples` with the table as it was at the end of the run, up to its last distance. */
+export function convertToDeviations(
+  samples: readonly RecordedSample[],
+  stage: Stage,
+): DeviationSample[] {
+  const table = createSpeedTable(stage.rows, stage.unit);
+  return samples
+    .filter(({ distanceM }) => distanceM <= (table.endM ?? Infinity))
+    .map(({ distanceM, elapsedS }) => ({
+      distanceM,
+      deviationS: computeIdealTimeS(table, distanceM) - elapsedS,
+    }));
 }
 
 /** The mean absolute value of a straight line from `startS` to `endS`. */

@@ -9,7 +9,9 @@ import {
   type Counters,
 } from './counter';
 import { getDisplayedCounter } from './display';
-import { stepNoteNumber, type CounterName, type Trip, type UndoState } from './trip';
+import { isGapAfter, stepNoteNumber, type CounterName, type Trip, type UndoState } from './trip';
+
+export const UNDO_TIMEOUT_MS = 8000;
 
 /** Marks the instant of a first tap. A later reset or Set total takes effect from that instant. */
 export function captureCounter(trip: Trip, counterName: CounterName, nowMs: number): Trip {
@@ -20,7 +22,13 @@ function replaceCounters(trip: Trip, counters: Counters, undoDetails?: Partial<U
   return {
     ...trip,
     counters,
-    undoState: { counters: trip.counters, gapsToRestore: [], noteNumberChange: 0, ...undoDetails },
+    undoState: {
+      counters: trip.counters,
+      gapsToRestore: [],
+      noteNumberChange: 0,
+      stageResultS: trip.stageRun?.resultS ?? null,
+      ...undoDetails,
+    },
   };
 }
 
@@ -92,13 +100,22 @@ export function getGapOfferM(trip: Trip): number {
   return getChangeM(trip.counters.total) || getChangeM(trip.counters.partial);
 }
 
+/** The duration of the gaps that no reset or Set total has made obsolete. */
+export function getGapOfferDurationMs({ gaps, counters }: Trip): number {
+  return gaps
+    .filter((gap) => isGapAfter(gap, counters.total) || isGapAfter(gap, counters.partial))
+    .reduce((sumMs, gap) => sumMs + gap.durationMs, 0);
+}
+
 export function undoCorrection(trip: Trip): Trip {
   if (!trip.undoState) return trip;
-  const { counters, gapsToRestore, noteNumberChange } = trip.undoState;
+  const { counters, gapsToRestore, noteNumberChange, stageResultS } = trip.undoState;
+  const { stageRun } = trip;
   return {
     ...stepNoteNumber(trip, -noteNumberChange),
     counters,
     gaps: [...gapsToRestore, ...trip.gaps],
+    stageRun: stageRun && { ...stageRun, resultS: stageResultS ?? stageRun.resultS },
     undoState: null,
   };
 }

@@ -6,6 +6,7 @@ import {
   type SpeedTable,
 } from '../regularity/speedTable';
 import { getStageStartMs, type StageRun } from '../regularity/stageRun';
+import type { Counter } from './counter';
 import { getDisplayedDistanceM } from './display';
 import { hasProjectionTimedOut } from './projection';
 import { isTripOpen, type Trip } from './trip';
@@ -18,6 +19,7 @@ export interface StageReadings {
   speedMps: number;
   /** Null in the last section. */
   nextSpeedMps: number | null;
+  nextPauseS: number;
   /** To the next change of speed, or to the end. Null in an open-ended last section. */
   remainingM: number | null;
 }
@@ -43,30 +45,37 @@ export function computeTripReadings(
   const { counters, stageRun } = trip;
   const totalM = getDisplayedDistanceM(trip, counters.total, nowMs);
   const partialM = getDisplayedDistanceM(trip, counters.partial, nowMs);
-  const getElapsedS = (sinceMs: number): number =>
-    Math.max(0, getReadingTimeMs(trip, nowMs) - sinceMs) / 1000;
+  const getElapsedS = (counter: Counter, sinceMs: number): number =>
+    Math.max(0, getReadingTimeMs(trip, counter, nowMs) - sinceMs) / 1000;
 
   if (stageRun) {
     const startMs = getStageStartMs(stageRun, rallyClockOffsetMs);
     return {
       totalM,
       partialM,
-      deviation: computeStageDeviation(stageRun, totalM, getElapsedS(startMs)),
+      deviation: computeStageDeviation(stageRun, totalM, getElapsedS(counters.total, startMs)),
       stage: computeStageReadings(stageRun, totalM, nowMs - startMs),
     };
   }
   const deviation =
     targetTable && isTripOpen(trip)
-      ? computeDeviation(targetTable, partialM, getElapsedS(counters.partial.sinceMs))
+      ? computeDeviation(
+          targetTable,
+          partialM,
+          getElapsedS(counters.partial, counters.partial.sinceMs),
+        )
       : null;
   return { totalM, partialM, deviation, stage: null };
 }
 
-/** When a moving car loses the signal, its distance is known only for the instant of the last fix. */
-function getReadingTimeMs({ projection }: Trip, nowMs: number): number {
+/**
+ * When a moving car loses the signal, its distance is known only for the instant of the last fix,
+ * or of a later Set total.
+ */
+function getReadingTimeMs({ projection }: Trip, counter: Counter, nowMs: number): number {
   const isOutdated =
     projection && projection.speedMps > 0 && hasProjectionTimedOut(projection, nowMs);
-  return isOutdated ? projection.fromMs : nowMs;
+  return isOutdated ? Math.max(projection.fromMs, counter.sinceMs) : nowMs;
 }
 
 function computeStageDeviation(run: StageRun, distanceM: number, elapsedS: number): Deviation {
@@ -86,6 +95,7 @@ function computeStageReadings(run: StageRun, distanceM: number, elapsedMs: numbe
     sectionIndex,
     speedMps: getSection(run.table, sectionIndex).speedMps,
     nextSpeedMps: nextSection?.speedMps ?? null,
+    nextPauseS: nextSection?.pauseS ?? 0,
     remainingM: sectionEndM === null ? null : Math.max(0, sectionEndM - distanceM),
   };
 }

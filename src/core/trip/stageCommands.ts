@@ -1,4 +1,5 @@
 import { advanceStageRun, type StageRun } from '../regularity/stageRun';
+import { UNDO_TIMEOUT_MS } from './corrections';
 import { createCounter, createCounters, getReadingM } from './counter';
 import { changeMode } from './movement';
 import type { Trip } from './trip';
@@ -15,16 +16,33 @@ export function armStage(trip: Trip, stageRun: StageRun, nowMs: number): Trip {
   };
 }
 
-/** Completes or resumes the stage when a correction has moved Total across its last distance. */
-export function reconcileStageResult(trip: Trip, nowMs: number, rallyClockOffsetMs: number): Trip {
-  if (!trip.stageRun) return trip;
-  const distanceM = getReadingM(trip.counters.total, trip.calibrationFactor);
-  // The measured distance belongs to the instant of the last fix.
-  const timeMs = trip.projection?.fromMs ?? nowMs;
-  const stageRun = advanceStageRun(
-    trip.stageRun,
-    { previousDistanceM: distanceM, distanceM, startMs: timeMs, endMs: timeMs },
-    rallyClockOffsetMs,
-  );
-  return stageRun.resultS === trip.stageRun.resultS ? trip : { ...trip, stageRun };
+/** Brings the stage into line after a command has changed Total or the table. */
+export function reconcileStageRun(
+  previousTrip: Trip,
+  trip: Trip,
+  nowMs: number,
+  rallyClockOffsetMs: number,
+): Trip {
+  const { stageRun, counters, projection } = trip;
+  if (!stageRun || stageRun.id !== previousTrip.stageRun?.id) return trip;
+
+  const distanceM = getReadingM(counters.total, trip.calibrationFactor);
+  const isCorrected =
+    distanceM !== getReadingM(previousTrip.counters.total, previousTrip.calibrationFactor);
+  // A measured distance belongs to the last fix, and a typed one to the tap that captured it.
+  const timeMs = Math.max(projection?.fromMs ?? nowMs, counters.total.sinceMs);
+  return {
+    ...trip,
+    stageRun: advanceStageRun(
+      isCorrected ? { ...stageRun, samplingResumesAtMs: nowMs + UNDO_TIMEOUT_MS } : stageRun,
+      {
+        previousDistanceM: distanceM,
+        distanceM,
+        startMs: timeMs,
+        endMs: timeMs,
+        isDistanceComplete: true,
+      },
+      rallyClockOffsetMs,
+    ),
+  };
 }

@@ -20,6 +20,7 @@ export interface UndoState {
   counters: Counters;
   gapsToRestore: readonly Gap[];
   noteNumberChange: number;
+  stageResultS: number | null;
 }
 
 export interface Trip {
@@ -48,6 +49,8 @@ export interface Trip {
   undoState: UndoState | null;
   modeHistory: ModeHistory;
   gaps: readonly Gap[];
+  /** The time of Start or Resume, until a step from after it has been counted. */
+  countingRequestedAtMs: number | null;
   /** Null until the first fix after Start or Resume. */
   projection: Projection | null;
   stageRun: StageRun | null;
@@ -77,12 +80,18 @@ export const IDLE_TRIP: Trip = {
   undoState: null,
   modeHistory: { current: 'forward', previous: [] },
   gaps: [],
+  countingRequestedAtMs: null,
   projection: null,
   stageRun: null,
 };
 
 export function isTripOpen({ status }: Pick<Trip, 'status'>): boolean {
   return status === 'recording' || status === 'paused';
+}
+
+/** True if some of `gap` lies after the start of `counter`. */
+export function isGapAfter({ movements }: Gap, counter: Counter): boolean {
+  return movements.some((movement) => movement.endMs > counter.sinceMs);
 }
 
 /** Applies `update` to the live counters and to those held for a confirmation or for Undo. */
@@ -106,14 +115,20 @@ export function startTrip(
     ...createCounter(details.startedAtMs),
     isAwaitingStart: false,
   });
-  return { ...trip, ...details, status: 'recording', counters };
+  return {
+    ...trip,
+    ...details,
+    status: 'recording',
+    counters,
+    countingRequestedAtMs: details.startedAtMs,
+  };
 }
 
 export function pauseTrip(trip: Trip): Trip {
   return trip.status === 'recording' ? { ...trip, status: 'paused', projection: null } : trip;
 }
 
-export function resumeTrip(trip: Trip): Trip {
+export function resumeTrip(trip: Trip, nowMs: number): Trip {
   if (trip.status !== 'paused') return trip;
   // Nothing before Resume is counted, so no later step spans an earlier tap.
   return {
@@ -121,6 +136,7 @@ export function resumeTrip(trip: Trip): Trip {
     ...mapAllCounters(trip, (counter) => ({ ...counter, isAwaitingStart: false })),
     modeHistory: { ...trip.modeHistory, previous: [] },
     status: 'recording',
+    countingRequestedAtMs: nowMs,
   };
 }
 

@@ -1,6 +1,6 @@
 import { createSpeedTable } from '../../core/regularity/speedTable';
 import type { Stage } from '../../core/regularity/stage';
-import type { DeviationSample, StageRun } from '../../core/regularity/stageRun';
+import type { StageRun, StageSample } from '../../core/regularity/stageRun';
 import type { Outline } from '../../core/trip/outline';
 import type { TrackPoint } from '../../core/trip/track';
 import { IDLE_TRIP, isTripOpen, type Trip } from '../../core/trip/trip';
@@ -21,6 +21,7 @@ function serializeState(trip: Trip): string {
       start: stageRun.start,
       resultS: stageRun.resultS,
       lastSample: stageRun.lastSample,
+      samplingResumesAtMs: stageRun.samplingResumesAtMs,
     },
   };
   return JSON.stringify(state);
@@ -143,18 +144,18 @@ export function saveStageRun(
   );
 }
 
-/** Deletes the samples at or beyond `sample`: after a correction, that distance is driven again. */
+/** Replaces the samples of an earlier pass over the same stretch, as after a wrong turn. */
 export async function saveStageSample(
   connection: SqlConnection,
   runId: string,
-  sample: DeviationSample,
+  { previousDistanceM, distanceM, elapsedS }: StageSample,
 ): Promise<void> {
-  await connection.run('DELETE FROM stage_samples WHERE run_id = ? AND distance_m >= ?', [
-    runId,
-    sample.distanceM,
-  ]);
   await connection.run(
-    'INSERT INTO stage_samples (run_id, distance_m, deviation_s) VALUES (?, ?, ?)',
-    [runId, sample.distanceM, sample.deviationS],
+    'DELETE FROM stage_samples WHERE run_id = ? AND distance_m > ? AND distance_m <= ?',
+    [runId, Math.min(previousDistanceM, distanceM), Math.max(previousDistanceM, distanceM)],
+  );
+  await connection.run(
+    'INSERT OR REPLACE INTO stage_samples (run_id, distance_m, elapsed_s) VALUES (?, ?, ?)',
+    [runId, distanceM, elapsedS],
   );
 }

@@ -1,5 +1,5 @@
+import type { RecordedSample } from '../../core/regularity/runReview';
 import type { Stage } from '../../core/regularity/stage';
-import type { DeviationSample } from '../../core/regularity/stageRun';
 import type { SqlConnection } from '../../platform/sqlConnection';
 
 export interface RecordedRun {
@@ -23,9 +23,9 @@ export async function listRuns(connection: SqlConnection, tripId: string): Promi
 export function listRunSamples(
   connection: SqlConnection,
   runId: string,
-): Promise<DeviationSample[]> {
-  return connection.getAll<DeviationSample>(
-    `SELECT distance_m AS distanceM, deviation_s AS deviationS FROM stage_samples
+): Promise<RecordedSample[]> {
+  return connection.getAll<RecordedSample>(
+    `SELECT distance_m AS distanceM, elapsed_s AS elapsedS FROM stage_samples
      WHERE run_id = ? ORDER BY distance_m`,
     [runId],
   );

@@ -57,7 +57,7 @@ export function createCounterControls(
     partial: stores.readings.getState(),
   };
 
-  function capture(counterName: CounterName): void {
+  function captureReading(counterName: CounterName): void {
     recording.updateTrip((trip, nowMs) => captureCounter(trip, counterName, nowMs));
     capturedReadings[counterName] = stores.readings.getState();
   }
@@ -82,22 +82,24 @@ export function createCounterControls(
     return shown?.kind === 'corrected' && shown.correction === 'nudge' ? shown : null;
   }
 
-  const guardPartial = createGuardedReset(context, 'partial', () => capture('partial'));
-  const guardTotal = createGuardedReset(context, 'total', () => capture('total'));
+  const registerPartialTap = createGuardedReset(context, 'partial', () =>
+    captureReading('partial'),
+  );
+  const registerTotalTap = createGuardedReset(context, 'total', () => captureReading('total'));
 
   return {
     pressResetPartial() {
-      if (!isTripOpen(getTrip()) || !guardPartial()) return;
+      if (!isTripOpen(getTrip()) || !registerPartialTap()) return;
       applyCorrection('resetPartial', resetPartial, capturedReadings.partial);
       tones.playAlert('reset');
     },
-    pressResetTotal: () => isTripOpen(getTrip()) && !getTrip().stageRun && guardTotal(),
+    pressResetTotal: () => isTripOpen(getTrip()) && !getTrip().stageRun && registerTotalTap(),
     confirmResetTotal() {
       applyCorrection('resetTotal', resetTotal, capturedReadings.total);
       tones.playAlert('reset');
     },
     captureTotal() {
-      capture('total');
+      captureReading('total');
       return capturedReadings.total.totalM;
     },
     setTotal: (distanceM) =>

@@ -39,7 +39,7 @@ export function createInstrumentControls(
 ): InstrumentControls {
   const { platform, stores } = context;
   let stopwatchFirstTapMs = 0;
-  const guardStopwatch = createGuardedReset(context, 'stopwatch', (nowMs) => {
+  const registerStopwatchTap = createGuardedReset(context, 'stopwatch', (nowMs) => {
     stopwatchFirstTapMs = nowMs;
   });
 
@@ -83,7 +83,7 @@ export function createInstrumentControls(
         stopwatch: toggleStopwatch(stores.timers.getState().stopwatch, platform.getNowMs()),
       }),
     pressResetStopwatch() {
-      if (!guardStopwatch()) return;
+      if (!registerStopwatchTap()) return;
       timers.update({
         stopwatch: resetStopwatch(stores.timers.getState().stopwatch, stopwatchFirstTapMs),
       });

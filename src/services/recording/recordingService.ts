@@ -1,12 +1,16 @@
-import { advanceCalibrationRun, NEW_CALIBRATION_RUN } from '../../core/calibration/calibrationRun';
+import {
+  advanceCalibrationRun,
+  createCalibrationRun,
+  stopCalibrationRun,
+} from '../../core/calibration/calibrationRun';
 import { getFormatter } from '../../core/format/formatter';
 import type { Fix } from '../../core/gps/fix';
-import { receiveFixes } from '../../core/gps/receiver';
+import { getCurrentFix, receiveFixes } from '../../core/gps/receiver';
 import type { Stage } from '../../core/regularity/stage';
 import { createStageRun, replaceStage, type StageStart } from '../../core/regularity/stageRun';
 import { getEffectiveFactor, resolveLanguage } from '../../core/settings/settings';
 import { advanceTrip } from '../../core/trip/advanceTrip';
-import { armStage, reconcileStageResult } from '../../core/trip/stageCommands';
+import { armStage, reconcileStageRun } from '../../core/trip/stageCommands';
 import {
   finishTrip,
   IDLE_TRIP,
@@ -76,7 +80,12 @@ export function createRecordingService(
     const nowMs = platform.getNowMs();
     const previousTrip = session.getState().trip;
     const { rallyClockOffsetMs } = settings.getState();
-    const trip = reconcileStageResult(update(previousTrip, nowMs), nowMs, rallyClockOffsetMs);
+    const trip = reconcileStageRun(
+      previousTrip,
+      update(previousTrip, nowMs),
+      nowMs,
+      rallyClockOffsetMs,
+    );
     if (trip.status !== 'idle') writer.enqueue(previousTrip, trip, extraQuery);
     session.setState({ trip: trip.status === 'finished' ? IDLE_TRIP : trip });
     void writer.flush();
@@ -101,7 +110,7 @@ export function createRecordingService(
     stores.interaction.setState({ isTripRecovered: false });
     updateTrip((trip, nowMs) =>
       trip.status === 'paused'
-        ? resumeTrip(trip)
+        ? resumeTrip(trip, nowMs)
         : startTrip(trip, {
             id: platform.createId(),
             initialName: createTripName(nowMs),
@@ -148,12 +157,17 @@ export function createRecordingService(
     },
     startCalibrationRun() {
       resetReferencePosition();
-      session.setState({ calibrationRun: NEW_CALIBRATION_RUN });
+      session.setState({ calibrationRun: createCalibrationRun(platform.getNowMs()) });
     },
-    stopCalibrationRun: () =>
-      session.setState(({ calibrationRun }) => ({
-        calibrationRun: calibrationRun && { ...calibrationRun, isMeasuring: false },
-      })),
+    stopCalibrationRun() {
+      const nowMs = platform.getNowMs();
+      const { calibrationRun, receiver } = session.getState();
+      if (!calibrationRun) return;
+      const hasCurrentFix = getCurrentFix(receiver, nowMs) !== null;
+      session.setState({
+        calibrationRun: stopCalibrationRun(calibrationRun, nowMs, hasCurrentFix),
+      });
+    },
     discardCalibrationRun: () => session.setState({ calibrationRun: null }),
 
     startStage(stage, start) {

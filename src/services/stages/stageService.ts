@@ -1,5 +1,5 @@
+import { convertToDeviations, type DeviationSample } from '../../core/regularity/runReview';
 import { BLANK_ROW, STAGE_LIMITS, type StageDraft } from '../../core/regularity/stage';
-import type { DeviationSample } from '../../core/regularity/stageRun';
 import { convertToStage, hasChangedTable } from '../../core/regularity/stageValidation';
 import type { DistanceUnit } from '../../core/units';
 import { findStage, listStages } from '../../db/repositories/stageRepository';
@@ -32,7 +32,7 @@ export interface StageService {
   applyToRunningStage(stage: StageDraft): boolean;
   importTable(source: TableSource, defaultUnit: DistanceUnit): Promise<TableImport | null>;
   listRuns(tripId: string): Promise<RecordedRun[]>;
-  listRunSamples(runId: string): Promise<DeviationSample[]>;
+  listRunSamples(run: RecordedRun): Promise<DeviationSample[]>;
 }
 
 export function createStageService(
@@ -100,9 +100,12 @@ export function createStageService(
       await writer.flush();
       return database.read((connection) => listRuns(connection, tripId));
     },
-    async listRunSamples(runId) {
+    async listRunSamples({ id, stage }) {
       await writer.flush();
-      return database.read((connection) => listRunSamples(connection, runId));
+      return convertToDeviations(
+        await database.read((connection) => listRunSamples(connection, id)),
+        stage,
+      );
     },
   };
 }
