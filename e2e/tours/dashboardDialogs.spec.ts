@@ -48,7 +48,7 @@ defineTour(
     await page.evaluate(() => {
       const rows = [
         { endDistance: 0.5, speed: 45.5, pauseS: 0 },
-        { endDistance: 0.8, speed: 49.95, pauseS: 0 },
+        { endDistance: 0.8, speed: 49.95, pauseS: 2 },
       ];
       etapaDev.services.recording.startStage(
         { id: 'stage', name: 'Fafe', unit: 'km', rows },

@@ -7,3 +7,14 @@ defineTour('A failed start-up', async (preview, inspect) => {
   );
   await inspect('startup-failed');
 });
+
+defineTour('A screen that throws', async (preview, inspect) => {
+  await preview.open();
+  await preview.page.evaluate(() => {
+    // This error is expected in the console.
+    console.error = () => undefined;
+    etapaDev.services.stores.settings.setState({ visibleTiles: undefined });
+  });
+  await preview.page.getByText(preview.t('common.crash.title')).waitFor();
+  await inspect('screen-failed');
+});

@@ -13,6 +13,14 @@ defineTour('Settings', async (preview, inspect) => {
   }
   await press(new RegExp(`^${t('settings.remote.command.resetPartial')}:`));
   await inspect('settings-assign-key', { isPhoneOnly: true });
+
+  await press(t('common.cancel'));
+  await preview.page.setViewportSize({ width: 1180, height: 820 });
+  await preview.page.getByText(t('settings.privacy.collection.title')).waitFor();
+  await preview.page
+    .getByText(t('settings.privacy.version'), { exact: true })
+    .scrollIntoViewIfNeeded();
+  await inspect('settings-end');
 });
 
 defineTour('Calibration', async (preview, inspect) => {
