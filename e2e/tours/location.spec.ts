@@ -57,4 +57,9 @@ defineTour('The background row in Settings', async (preview, inspect) => {
   await changeAccess(preview, { backgroundPermission: 'blocked' });
   await preview.openScreen('settings');
   await inspect('background-row');
+  // Each change between the tablet and phone layouts resets the scroll offset.
+  await preview
+    .getControl(preview.t('location.openSettings'))
+    .evaluate((button) => button.scrollIntoView({ block: 'center' }));
+  await inspect('background-row-scrolled', { isPhoneOnly: true });
 });

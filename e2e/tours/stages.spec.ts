@@ -57,7 +57,12 @@ defineTour('The stage list and editor', async (preview, inspect) => {
   await inspect('stages-list');
   await press(t('stages.list.actions', { name: SAMPLE_NAME }));
   await inspect('stages-actions');
-  await press(t('common.close'));
+  await press(t('common.delete'));
+  await inspect('stage-delete');
+  await press(t('common.cancel'));
+  await press(t('stages.list.start', { name: SAMPLE_NAME }));
+  await inspect('stage-replace');
+  await press(t('common.cancel'));
 
   await press(SAMPLE_NAME);
   await typeOnKeypad('4.5');
@@ -80,6 +85,10 @@ defineTour('The import', async (preview, inspect) => {
   await inspect('import-error');
   await chooseFile(preview, '0;45\n2,5;49,9\n6,125;38\n9;42\n11,4;30\n14;47,5\n19;50\n22;36');
   await inspect('import-preview');
+  await press(t('common.close'));
+  await press(t('stages.import.action'));
+  await chooseFile(preview, 'Note;To;Speed;Gear\n4;2,5;45;3\n9;6;49,9;4');
+  await inspect('import-ignored-columns');
 });
 
 defineTour('The review of a run', async (preview, inspect) => {

@@ -63,6 +63,7 @@ defineTour('Trip detail', async (preview, inspect) => {
   await press(t('trips.profile.speed'));
   await press(t('common.rename'));
   await page.getByRole('textbox').fill(LONG_TEXT.slice(0, 80));
+  await inspect('text-dialog');
   await press(t('common.save'));
   await page.evaluate(() =>
     etapaDev.services.settings.update({ unit: 'mi', coordinateFormat: 'DMS' }),
@@ -70,6 +71,9 @@ defineTour('Trip detail', async (preview, inspect) => {
   await inspect('trip-long-text');
   await openRow(preview, 'waypoint-row', 0);
   await inspect('waypoint');
+  await press(t('common.delete'));
+  await inspect('waypoint-delete');
+  await press(t('common.cancel'));
   await press(t('common.close'));
   await press(t('trips.delete.label'));
   await inspect('trip-delete');
@@ -88,6 +92,43 @@ defineTour('Trip detail', async (preview, inspect) => {
   });
   await press(t('trips.export.share'));
   await inspect('export-progress');
+});
+
+// The layout audit does not apply: a swiped row is partly off screen, and a resize closes it.
+defineTour('A swiped row', async (preview) => {
+  const { page, t } = preview;
+  await preview.open();
+  await preview.pressDevControl('Add trips');
+  await preview.openScreen('trips');
+  await swipeRow(preview, 'Fafe regularity');
+  const label = page.getByTestId('swipe-delete').nth(1).getByText(t('common.delete'));
+  await expect(label).toBeInViewport({ ratio: 1 });
+  if (process.env.SCREENSHOT_DIRECTORY) {
+    const language = await page.evaluate(
+      () => etapaDev.services.stores.settings.getState().language,
+    );
+    await page.screenshot({
+      path: `${process.env.SCREENSHOT_DIRECTORY}/trip-swiped-${language}.png`,
+    });
+  }
+});
+
+defineTour('An unsaved trip', async (preview, inspect) => {
+  const { page, t, press } = preview;
+  await preview.open();
+  await press(t('dashboard.start'));
+  await preview.drive(300);
+  await page.evaluate(() => {
+    const { database, platform } = etapaDev.services;
+    // The failed writes are expected, and a console error would fail the tour.
+    platform.logError = () => undefined;
+    return database.read((connection) => connection.execute('PRAGMA query_only = ON'));
+  });
+  await page.evaluate(() => etapaDev.services.recording.finishTrip());
+  await preview.openScreen('trips');
+  await inspect('trips-unsaved');
+  await openRow(preview, 'trip-row', 0);
+  await inspect('trip-unsaved');
 });
 
 defineTour('A trip with little data', async (preview, inspect) => {
