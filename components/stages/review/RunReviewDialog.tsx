@@ -10,7 +10,7 @@ import { useServices } from '../../../src/hooks/useServices';
 import { spacing } from '../../../src/theme';
 import { Dialog } from '../../ui/Dialog';
 import { LoadFailedView, LoadingView, StatusView } from '../../ui/StatusView';
-import { DialogHeader } from '../DialogHeader';
+import { DialogHeader } from '../../ui/DialogHeader';
 import { DeviationChart } from './DeviationChart';
 import { RunStatisticsRow } from './RunStatisticsRow';
 
