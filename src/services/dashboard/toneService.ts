@@ -62,7 +62,7 @@ export function createToneService({ platform, stores }: ServiceContext): ToneSer
 
   function handleSessionChange({ trip, receiver }: Session, previous: Session): void {
     if (trip.stageRun?.start !== previous.trip.stageRun?.start) scheduleCountdown();
-    if (trip.status !== 'recording') {
+    if (trip.status !== 'recording' || !stores.settings.getState().areAlertTonesEnabled) {
       signalTimeout.cancel();
     } else if (receiver.lastAcceptedAtMs !== previous.receiver.lastAcceptedAtMs) {
       signalTimeout.schedule(announceSignalLoss, NO_FIX_TIMEOUT_MS);
