@@ -58,13 +58,15 @@ test('downsampling keeps at most maxCount samples', () => {
 });
 
 test('downsampling keeps the ends and the extremes', () => {
-  const summarize = (samples: readonly { deviationS: number }[]) => {
+  const summarizeSamples = (samples: readonly { deviationS: number }[]) => {
     const values = samples.map(({ deviationS }) => deviationS);
     return [samples[0], samples.at(-1), Math.min(...values), Math.max(...values)];
   };
   fc.assert(
     fc.property(samplesArbitrary, (samples) => {
-      expect(summarize(downsampleDeviations(samples, 20))).toEqual(summarize(samples));
+      expect(summarizeSamples(downsampleDeviations(samples, 20))).toEqual(
+        summarizeSamples(samples),
+      );
     }),
   );
 });

@@ -15,10 +15,10 @@ test('1 km driven while hidden, in batches and across returns to the app, adds 1
   const { services, getTrip } = await startRecording(phone);
   for (let quarterIndex = 0; quarterIndex < 4; quarterIndex++) {
     await phone.setAppState('background');
-    await phone.drive(10, 4);
+    await phone.driveSeconds(10, 4);
     await phone.setAppState('active');
   }
-  await phone.wait(3000);
+  await phone.advanceTime(3000);
   services.readings.refreshReadings();
 
   const { totalM } = services.stores.readings.getState();
@@ -30,7 +30,7 @@ test('1 km driven while hidden, in batches and across returns to the app, adds 1
 test('fixes received while hidden are stored without a return to the app', async () => {
   await startRecording(phone);
   await phone.setAppState('background');
-  await phone.drive(40, 5);
+  await phone.driveSeconds(40, 5);
   expect(await phone.connection.getAll('SELECT round(driven_m) AS m FROM trips', [])).toEqual([
     { m: 1000 },
   ]);
@@ -41,7 +41,7 @@ test('moving from the watcher to the task and back adds no ascent or descent', a
   const { getTrip } = await startRecording(phone);
   for (const backgroundPermission of [DENIED, GRANTED, DENIED]) {
     nativeState.backgroundPermission = backgroundPermission;
-    await phone.drive(20);
+    await phone.driveSeconds(20);
   }
   expect(nativeState.taskStartCount).toBe(1);
   expect(getTrip().drivenM).toBeCloseTo(60 * SPEED_MPS, 0);
@@ -62,7 +62,7 @@ describe('the running source', () => {
   test('is the task during a calibration run with no trip', async () => {
     const services = await phone.launch();
     services.recording.startCalibrationRun();
-    await phone.settle();
+    await phone.flushUpdates();
     expect(phone.listRunningSources()).toEqual(['task']);
   });
 
@@ -79,11 +79,11 @@ describe('the running source', () => {
     async (intervalMs) => {
       const { recording, stores } = await phone.launch();
       recording.startRecording();
-      await phone.wait(intervalMs);
+      await phone.advanceTime(intervalMs);
       recording.pauseRecording();
-      await phone.wait(intervalMs);
+      await phone.advanceTime(intervalMs);
       recording.startRecording();
-      await phone.drive(41);
+      await phone.driveSeconds(41);
       expect(phone.listRunningSources()).toEqual(['task']);
       expect(stores.session.getState().trip.drivenM).toBeCloseTo(1000, 3);
       expect(phone.loggedErrors).toEqual([]);
@@ -93,9 +93,9 @@ describe('the running source', () => {
   test('is one watcher after a Pause that overlaps the start of the task', async () => {
     const { recording } = await phone.launch();
     recording.startRecording();
-    await phone.wait(NATIVE_LATENCY_MS / 2);
+    await phone.advanceTime(NATIVE_LATENCY_MS / 2);
     recording.pauseRecording();
-    await phone.settle();
+    await phone.flushUpdates();
     expect(phone.listRunningSources()).toEqual(['watcher']);
   });
 
@@ -112,7 +112,7 @@ describe('the running source', () => {
     await phone.launch();
     const [firstWatcher] = nativeState.watchers;
     firstWatcher?.onError('Cannot obtain current location');
-    await phone.wait(ACCESS_POLL_INTERVAL_MS + NATIVE_LATENCY_MS);
+    await phone.advanceTime(ACCESS_POLL_INTERVAL_MS + NATIVE_LATENCY_MS);
     expect(phone.listRunningSources()).toEqual(['watcher']);
     expect(nativeState.watchers).not.toContain(firstWatcher);
   });
@@ -127,13 +127,13 @@ describe('a task left by a process that has ended', () => {
 
   test('waits for start-up, leaves the trip paused and stops when it runs with no UI', async () => {
     await startRecording(phone);
-    await phone.drive(40);
+    await phone.driveSeconds(40);
     const services = phone.createProcess('background');
     const statusAfterTask = phone
       .runTask(phone.createTaskData())
       .then(() => services.stores.startup.getState().status);
-    await phone.settle();
-    await Promise.all([services.start(), phone.settle()]);
+    await phone.flushUpdates();
+    await Promise.all([services.start(), phone.flushUpdates()]);
 
     expect(await statusAfterTask).toBe('ready');
     expect(phone.listRunningSources()).toEqual([]);
@@ -146,7 +146,11 @@ describe('a task left by a process that has ended', () => {
     await startRecording(phone);
     nativeState.database = null;
     const services = phone.createProcess('background');
-    await Promise.all([phone.runTask(phone.createTaskData()), services.start(), phone.settle()]);
+    await Promise.all([
+      phone.runTask(phone.createTaskData()),
+      services.start(),
+      phone.flushUpdates(),
+    ]);
     expect(services.stores.startup.getState().status).toBe('failed');
     expect(phone.listRunningSources()).toEqual([]);
   });
@@ -155,7 +159,7 @@ describe('a task left by a process that has ended', () => {
 test('a task error with no data is logged and the count continues', async () => {
   const { getTrip } = await startRecording(phone);
   await phone.runTask(null, { code: 0, message: 'locationUnknown' });
-  await phone.drive(40);
+  await phone.driveSeconds(40);
   expect(phone.loggedErrors).toEqual([new Error('Location task error 0: locationUnknown')]);
   expect(phone.listRunningSources()).toEqual(['task']);
   expect(getTrip().drivenM).toBeCloseTo(1000, 3);
@@ -168,7 +172,7 @@ describe('a task that cannot start', () => {
 
   test('sets the warning, is logged once and leaves the watcher counting', async () => {
     const { services, getTrip } = await startRecording(phone);
-    await phone.drive(40);
+    await phone.driveSeconds(40);
     expect(services.stores.location.getState().hasBackgroundStartFailed).toBe(true);
     expect(phone.loggedErrors).toEqual([nativeState.taskStartError]);
     expect(phone.listRunningSources()).toEqual(['watcher']);
@@ -178,7 +182,7 @@ describe('a task that cannot start', () => {
   test('is retried until it starts', async () => {
     const { services } = await startRecording(phone);
     nativeState.taskStartError = null;
-    await phone.drive(5);
+    await phone.driveSeconds(5);
     expect(services.stores.location.getState().hasBackgroundStartFailed).toBe(false);
     expect(phone.listRunningSources()).toEqual(['task']);
   });
@@ -190,7 +194,7 @@ describe('location switched off', () => {
     await startRecording(phone);
     expect(phone.listRunningSources()).toEqual([]);
     nativeState.isLocationEnabled = true;
-    await phone.drive(5);
+    await phone.driveSeconds(5);
     expect(nativeState.isTaskDelivering).toBe(true);
   });
 
@@ -199,7 +203,7 @@ describe('location switched off', () => {
     nativeState.isLocationEnabled = false;
     await phone.setAppState('background');
     nativeState.isLocationEnabled = true;
-    await phone.drive(40);
+    await phone.driveSeconds(40);
     expect(getTrip().drivenM).toBeCloseTo(1000, 3);
   });
 });
@@ -210,13 +214,13 @@ describe('start-up', () => {
     const services = await phone.launch();
     expect(services.stores.startup.getState().status).toBe('ready');
     nativeState.permissionReadError = null;
-    await phone.wait(ACCESS_POLL_INTERVAL_MS);
+    await phone.advanceTime(ACCESS_POLL_INTERVAL_MS);
     expect(phone.listRunningSources()).toEqual(['watcher']);
   });
 
   test('leaves one watcher when it runs twice', async () => {
     const services = await phone.launch();
-    await Promise.all([services.start(), phone.settle()]);
+    await Promise.all([services.start(), phone.flushUpdates()]);
     expect(phone.listRunningSources()).toEqual(['watcher']);
   });
 });

@@ -49,7 +49,7 @@ test('the recording notification is in the chosen language', async () => {
   const { settings, recording } = await phone.launch();
   settings.update({ language: 'de' });
   recording.startRecording();
-  await phone.settle();
+  await phone.flushUpdates();
   expect(nativeState.taskOptions?.foregroundService?.notificationTitle).toBe('Etapa zählt');
 });
 
@@ -88,7 +88,7 @@ describe('satellite counts', () => {
   test('are cleared when the receiver stops reporting', async () => {
     const { stores } = await phone.launch();
     emitCounts();
-    await phone.wait(NO_FIX_TIMEOUT_MS);
+    await phone.advanceTime(NO_FIX_TIMEOUT_MS);
     expect(stores.location.getState().satellites).toBeNull();
   });
 

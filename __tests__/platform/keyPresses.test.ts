@@ -28,7 +28,7 @@ function pressKeys(keyCodes: number[], repeat = false) {
     mockListeners.get('onKeyPress')?.({ key: String(keyCode), repeat });
     mockListeners.get('onKeyRelease')?.({ key: String(keyCode), repeat: false });
   }
-  return listener.mock.calls.map(([press]) => press);
+  return listener.mock.calls.map(([pressControl]) => pressControl);
 }
 
 test('the platform delivers each default key once, under its bound name', () => {

@@ -34,11 +34,11 @@ test('a full disk for ten minutes loses no distance and no point once space retu
   const { services } = await startRecording(phone);
   await phone.setAppState('background');
   await phone.fillDisk();
-  await phone.drive(600, 5);
+  await phone.driveSeconds(600, 5);
   expect(services.stores.faults.getState().tripWrite).toBe(true);
 
   await phone.freeDisk();
-  await phone.drive(1);
+  await phone.driveSeconds(1);
   expect(services.stores.faults.getState().tripWrite).toBe(false);
   expect(await listStoredTrips(phone)).toMatchObject([
     { drivenM: expect.closeTo(601 * SPEED_MPS, 2), pointRowCount: 602 },
@@ -94,7 +94,7 @@ test('random commands, fixes, write failures and restarts keep the stored trip c
     /** The trips that the present process has counted. A restart may lose unsaved changes. */
     const drivenMByTripId = new Map<string, number>();
     for (const event of eventList) {
-      if (event.kind === 'drive') await phone.drive(event.durationS, event.batchSize);
+      if (event.kind === 'drive') await phone.driveSeconds(event.durationS, event.batchSize);
       if (event.kind === 'command') COMMANDS[event.name](services);
       if (event.kind === 'failStatement') nativeState.statementCountBeforeFailure = event.index;
       if (event.kind === 'fillDisk') await phone.fillDisk();
@@ -105,7 +105,7 @@ test('random commands, fixes, write failures and restarts keep the stored trip c
         services = await phone.launch();
         drivenMByTripId.clear();
       }
-      await phone.settle();
+      await phone.flushUpdates();
       const { trip } = services.stores.session.getState();
       if (trip.status !== 'idle') drivenMByTripId.set(trip.id, trip.drivenM);
       expectConsistentTrips(await listStoredTrips(phone));

@@ -3,7 +3,7 @@ import {
   getControl,
   launchApp,
   openScreen,
-  press,
+  pressControl,
   typeOnKeypad,
   type RunningApp,
 } from '../support/app';
@@ -11,23 +11,23 @@ import { expectCounters, expectValue, launchRecordingApp, setTotal } from '../su
 
 async function typeFactor(text: string) {
   await openScreen('Calibration');
-  await press('Type a factor');
+  await pressControl('Type a factor');
   await typeOnKeypad(text);
-  await press('Save');
+  await pressControl('Save');
 }
 
 async function measureDistance(app: RunningApp, distanceM: number) {
   await openScreen('Calibration');
-  await press('Start measuring');
-  await app.drive(distanceM);
-  await press('Stop measuring');
+  await pressControl('Start measuring');
+  await app.driveDistance(distanceM);
+  await pressControl('Stop measuring');
 }
 
 test('acceptance 6: with factor 1.050, 1.000 km shows 1.05', async () => {
   const app = await launchApp();
   await typeFactor('1.050');
-  await press('Start');
-  await app.drive(1000);
+  await pressControl('Start');
+  await app.driveDistance(1000);
   expectCounters('1.05', '1.05');
 });
 
@@ -49,9 +49,9 @@ test('the run measures uncalibrated distance', async () => {
 test('the run continues on the dashboard', async () => {
   const app = await launchApp();
   await openScreen('Calibration');
-  await press('Start measuring');
-  await press('Back');
-  await app.drive(700);
+  await pressControl('Start measuring');
+  await pressControl('Back');
+  await app.driveDistance(700);
   await openScreen('Calibration');
   expect(screen.getByTestId('calibration-measured')).toHaveTextContent('0.700 km');
 });
@@ -72,34 +72,34 @@ test('a factor out of range is refused with the reason', async () => {
 describe('a change during a trip', () => {
   test('accepting it recalculates the counters and the average', async () => {
     const app = await launchRecordingApp();
-    await app.drive(1000, 72);
+    await app.driveDistance(1000, 72);
     await typeFactor('1.1');
-    await press('Use for this trip');
+    await pressControl('Use for this trip');
     expectCounters('1.10', '1.10');
     expectValue('partialAverage', '79 km/h');
   });
 
   test('declining it leaves the trip', async () => {
     const app = await launchRecordingApp();
-    await app.drive(1000);
+    await app.driveDistance(1000);
     await typeFactor('1.1');
-    await press('From the next trip');
+    await pressControl('From the next trip');
     expectCounters('1.00', '1.00');
   });
 
   test('a typed total keeps its value', async () => {
     const app = await launchRecordingApp();
-    await app.drive(1000);
+    await app.driveDistance(1000);
     await setTotal('20');
     await typeFactor('1.1');
-    await press('Use for this trip');
+    await pressControl('Use for this trip');
     expectValue('total', '20.00');
   });
 
   test('switching calibration off asks too', async () => {
     await launchRecordingApp({ settings: { isCalibrationEnabled: true, calibrationFactor: 1.1 } });
     await openScreen('Settings');
-    await press('Use calibration');
+    await pressControl('Use calibration');
     expect(screen.getByText('Use it for this trip too?')).toBeOnTheScreen();
   });
 });

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { press, typeOnKeypad, type RunningApp } from '../support/app';
+import { pressControl, typeOnKeypad, type RunningApp } from '../support/app';
 import {
   expectCounters,
   expectValue,
@@ -11,31 +11,31 @@ import {
 } from '../support/dashboard';
 
 async function driveThroughTunnel(app: RunningApp) {
-  await app.cruise(200);
+  await app.driveAtSpeed(200);
   await app.driveWithoutSignal(1500, 100);
-  await app.drive(100);
+  await app.driveDistance(100);
 }
 
 describe('Set total', () => {
   test('what is driven while typing is added', async () => {
     const app = await launchRecordingApp();
     await setTotal('12.37');
-    await app.cruise(100);
+    await app.driveAtSpeed(100);
     await pressTile('total');
     expect(screen.getByText('12.47 when you tapped')).toBeOnTheScreen();
-    await app.cruise(120);
+    await app.driveAtSpeed(120);
     await typeOnKeypad('12.40');
-    await press('Set');
+    await pressControl('Set');
     expectCounters('12.52', '0.22');
   });
 
   test('the step buttons change the captured reading', async () => {
     const app = await launchRecordingApp();
-    await app.drive(500);
+    await app.driveDistance(500);
     await pressTile('total');
-    await press('−0.10');
-    await press('+0.01');
-    await press('Set');
+    await pressControl('−0.10');
+    await pressControl('+0.01');
+    await pressControl('Set');
     expectValue('total', '0.41');
   });
 
@@ -43,9 +43,9 @@ describe('Set total', () => {
     const app = await launchRecordingApp({
       settings: { visibleTiles: ['average', 'time', 'heading'] },
     });
-    await app.drive(500, 90);
+    await app.driveDistance(500, 90);
     await setTotal('50');
-    await app.drive(300, 18);
+    await app.driveDistance(300, 18);
     expectValue('average', '36 km/h');
   });
 });
@@ -53,11 +53,11 @@ describe('Set total', () => {
 describe('counting modes', () => {
   test('a wrong turn of 400 m retraced in Reverse leaves the roadbook’s distance', async () => {
     const app = await launchRecordingApp();
-    await app.drive(1000 + 400);
+    await app.driveDistance(1000 + 400);
     await selectMode('Reverse');
-    await app.drive(400);
+    await app.driveDistance(400);
     await pressTile('partial');
-    await app.drive(250);
+    await app.driveDistance(250);
     expectCounters('1.25', '1.25');
     expect(await app.connection.getAll('SELECT driven_m FROM trips', [])).toEqual([
       { driven_m: expect.closeTo(2050) },
@@ -66,28 +66,28 @@ describe('counting modes', () => {
 
   test('Hold stops both counters', async () => {
     const app = await launchRecordingApp();
-    await app.drive(300);
+    await app.driveDistance(300);
     await selectMode('Hold');
-    await app.drive(400);
+    await app.driveDistance(400);
     expectCounters('0.30', '0.30');
   });
 
   test('a counter that is reversed past its start shows 0.00', async () => {
     const app = await launchRecordingApp();
     await selectMode('Reverse');
-    await app.drive(400);
+    await app.driveDistance(400);
     expectCounters('0.00', '0.00');
   });
 
   test('the mode and every correction survive a restart', async () => {
     const app = await launchRecordingApp();
-    await app.drive(500);
+    await app.driveDistance(500);
     await setTotal('20');
-    await press('Partial +0.01');
+    await pressControl('Partial +0.01');
     await selectMode('Reverse');
-    await app.restart();
-    await press('Resume');
-    await app.drive(100);
+    await app.restartApp();
+    await pressControl('Resume');
+    await app.driveDistance(100);
     expectCounters('19.90', '0.41');
   });
 });
@@ -95,35 +95,35 @@ describe('counting modes', () => {
 describe('Undo', () => {
   test('it restores a reset partial with the distance driven since', async () => {
     const app = await launchRecordingApp();
-    await app.drive(500);
+    await app.driveDistance(500);
     await pressAndConfirm(app, 'Reset partial');
-    await app.drive(100);
-    await press('Undo');
+    await app.driveDistance(100);
+    await pressControl('Undo');
     expectCounters('0.60', '0.60');
   });
 
   test('its notice shows the partial at the first tap', async () => {
     const app = await launchRecordingApp();
-    await app.cruise(500);
-    await press('Reset partial');
-    await app.cruise(50);
-    await press('Confirm');
+    await app.driveAtSpeed(500);
+    await pressControl('Reset partial');
+    await app.driveAtSpeed(50);
+    await pressControl('Confirm');
     expect(screen.getByText('Partial was 0.50 km')).toBeOnTheScreen();
   });
 
   test('it reverts Set total', async () => {
     const app = await launchRecordingApp();
-    await app.drive(500);
+    await app.driveDistance(500);
     await setTotal('20');
-    await press('Undo');
+    await pressControl('Undo');
     expectValue('total', '0.50');
   });
 
   test('it reverts a series of ± presses at once', async () => {
     await launchRecordingApp();
-    await press('Partial +0.01');
-    await press('Partial +0.01');
-    await press('Undo');
+    await pressControl('Partial +0.01');
+    await pressControl('Partial +0.01');
+    await pressControl('Undo');
     expectValue('partial', '0.00');
   });
 });
@@ -133,34 +133,34 @@ describe('a gap over 60 s', () => {
     const app = await launchRecordingApp();
     await driveThroughTunnel(app);
     expectCounters('0.30', '0.30');
-    await press('+1.50 km');
+    await pressControl('+1.50 km');
     expectCounters('1.80', '1.80');
   });
 
   test('Partial gets only the part after a reset inside it', async () => {
     const app = await launchRecordingApp();
-    await app.cruise(200);
-    await app.wait(80_000);
+    await app.driveAtSpeed(200);
+    await app.advanceTime(80_000);
     await pressAndConfirm(app, 'Reset partial');
     await app.driveWithoutSignal(1500, 19.5);
     await app.emitFix();
-    await press('+1.50 km');
+    await pressControl('+1.50 km');
     expectCounters('1.70', '0.30');
   });
 
   test('the offer stays until it is answered, across a restart too', async () => {
     const app = await launchRecordingApp();
     await driveThroughTunnel(app);
-    await app.restart();
-    await press('Resume');
-    await app.park(120);
+    await app.restartApp();
+    await pressControl('Resume');
+    await app.parkCar(120);
     expect(screen.getByText('GPS lost for 1:41')).toBeOnTheScreen();
   });
 
   test('dismissing the offer adds nothing', async () => {
     const app = await launchRecordingApp();
     await driveThroughTunnel(app);
-    await press('Close');
+    await pressControl('Close');
     expect(screen.queryByText(/GPS lost/)).toBeNull();
     expectCounters('0.30', '0.30');
   });
@@ -168,8 +168,8 @@ describe('a gap over 60 s', () => {
   test('undoing the addition brings the offer back', async () => {
     const app = await launchRecordingApp();
     await driveThroughTunnel(app);
-    await press('+1.50 km');
-    await press('Undo');
+    await pressControl('+1.50 km');
+    await pressControl('Undo');
     expect(screen.getByLabelText('+1.50 km')).toBeOnTheScreen();
   });
 });
@@ -177,23 +177,23 @@ describe('a gap over 60 s', () => {
 describe('Note +', () => {
   test('by default it leaves the partial', async () => {
     const app = await launchRecordingApp();
-    await app.drive(500);
-    await press('Next note');
+    await app.driveDistance(500);
+    await pressControl('Next note');
     expectValue('partial', '0.50');
   });
 
   test('with the option on it resets the partial', async () => {
     const app = await launchRecordingApp({ settings: { shouldNoteResetPartial: true } });
-    await app.drive(500);
-    await press('Next note');
+    await app.driveDistance(500);
+    await pressControl('Next note');
     expectCounters('0.50', '0.00');
   });
 
   test('with the option on, Undo restores the note and the partial', async () => {
     const app = await launchRecordingApp({ settings: { shouldNoteResetPartial: true } });
-    await app.drive(500);
-    await press('Next note');
-    await press('Undo');
+    await app.driveDistance(500);
+    await pressControl('Next note');
+    await pressControl('Undo');
     expectValue('partial', '0.50');
     expectValue('note', '0');
   });
@@ -201,11 +201,11 @@ describe('Note +', () => {
 
 test('the offer of Undo returns after the notice of a waypoint', async () => {
   const app = await launchRecordingApp();
-  await app.drive(500);
+  await app.driveDistance(500);
   await pressAndConfirm(app, 'Reset partial');
-  await press('Waypoint');
-  await app.park(4);
-  await press('Undo');
+  await pressControl('Waypoint');
+  await app.parkCar(4);
+  await pressControl('Undo');
   expectValue('partial', '0.50');
 });
 
@@ -213,8 +213,8 @@ test('choosing a counting mode keeps a distance that is being typed', async () =
   await launchRecordingApp();
   await pressTile('total');
   await typeOnKeypad('7.5');
-  await press('Hold');
-  await press('Set');
+  await pressControl('Hold');
+  await pressControl('Set');
   expectValue('total', '7.50');
 });
 
@@ -222,7 +222,7 @@ test('the offer’s duration leaves out a gap from before Reset total', async ()
   const app = await launchRecordingApp();
   await driveThroughTunnel(app);
   await pressAndConfirm(app, 'Reset total');
-  await press('Reset both');
+  await pressControl('Reset both');
   await driveThroughTunnel(app);
   expect(screen.getByText('GPS lost for 1:41')).toBeOnTheScreen();
 });

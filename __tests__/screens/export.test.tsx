@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { EXPORT_FORMAT_NAMES } from '../../src/core/export/formats';
 import type { Fix } from '../../src/core/gps/fix';
-import { getControl, launchApp, press, settle, type RunningApp } from '../support/app';
+import { getControl, launchApp, pressControl, flushUpdates, type RunningApp } from '../support/app';
 import { parseExport } from '../support/trips';
 import { finishTrip, launchTripDetail, pressRow, saveText } from '../support/tripScreens';
 
@@ -30,21 +30,21 @@ test.each(EXPORT_FORMAT_NAMES)(
   'acceptance 10: a trip with 3 waypoints exports as %s',
   async (formatName) => {
     const app = await launchApp();
-    await press('Start');
+    await pressControl('Start');
     const fixes: Fix[] = [];
     for (let fixIndex = 0; fixIndex < 9; fixIndex++) {
       await app.driveWithoutSignal(20, 1);
       await app.emitFix(72);
       fixes.push(app.vehicle.createFix(Date.now(), 20));
-      if (fixIndex % 3 === 2) await press('Waypoint');
+      if (fixIndex % 3 === 2) await pressControl('Waypoint');
     }
     await finishTrip(app);
     await pressRow('waypoint-row', 1);
-    await press('Add text');
+    await pressControl('Add text');
     await saveText('Waypoint 2', '"Ford" <left> & 🏁');
-    await press('Export');
-    await press(formatName.toUpperCase());
-    await press('Share file');
+    await pressControl('Export');
+    await pressControl(formatName.toUpperCase());
+    await pressControl('Share file');
 
     const [file] = app.platform.exportFiles.sharedFiles;
     const { tracks, segments, waypoints } = parseExport(formatName, file!.text);
@@ -63,8 +63,8 @@ test.each(EXPORT_FORMAT_NAMES)(
 
 test('every GPX track point has its time', async () => {
   const app = await launchTripDetail({ fixCount: 2 });
-  await press('Export');
-  await press('Share file');
+  await pressControl('Export');
+  await pressControl('Share file');
   expect(parseSharedGpx(app).tracks[0]!.properties!.coordinateProperties.times).toEqual([
     '2027-01-09T10:00:00.000Z',
     '2027-01-09T10:00:01.000Z',
@@ -78,9 +78,9 @@ test.each([
   'with %s off, the file has %d tracks and %d waypoints',
   async (label, trackCount, waypointCount) => {
     const app = await launchTripDetail({ waypointTexts: ['Ford'] });
-    await press('Export');
-    await press(label);
-    await press('Share file');
+    await pressControl('Export');
+    await pressControl(label);
+    await pressControl('Share file');
     const { tracks, waypoints } = parseSharedGpx(app);
     expect([tracks.length, waypoints.length]).toEqual([trackCount, waypointCount]);
   },
@@ -88,8 +88,8 @@ test.each([
 
 test('with nothing selected, the sheet says why it cannot share', async () => {
   await launchTripDetail();
-  await press('Export');
-  await press('Track');
+  await pressControl('Export');
+  await pressControl('Track');
   expect(getControl('Share file')).toBeDisabled();
   expect(screen.getByText('Turn on the track or the waypoints.')).toBeOnTheScreen();
 });
@@ -97,26 +97,26 @@ test('with nothing selected, the sheet says why it cannot share', async () => {
 test('a full disk shows a message that names it', async () => {
   const app = await launchTripDetail();
   app.platform.exportFiles.limitChunkCount(1);
-  await press('Export');
-  await press('Share file');
+  await pressControl('Export');
+  await pressControl('Share file');
   expect(screen.getByText(/^Storage is full/)).toBeOnTheScreen();
 });
 
 test('a long export shows its progress', async () => {
   blockSecondPage(await launchTripDetail({ fixCount: 2500 }));
-  await press('Export');
-  await press('Share file');
+  await pressControl('Export');
+  await pressControl('Share file');
   expect(screen.getByRole('progressbar')).toHaveAccessibilityValue({ now: 40 });
 });
 
 test('Cancel stops a long export, shares nothing and leaves no file', async () => {
   const app = await launchTripDetail({ fixCount: 2500 });
   const releasePage = blockSecondPage(app);
-  await press('Export');
-  await press('Share file');
-  await press('Cancel');
+  await pressControl('Export');
+  await pressControl('Share file');
+  await pressControl('Cancel');
   releasePage();
-  await settle();
+  await flushUpdates();
   expect(app.platform.exportFiles).toMatchObject({ sharedFiles: [], chunksByFileName: new Map() });
   expect(getControl('Share file')).toBeEnabled();
 });

@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { launchApp, press, settle, typeOnKeypad } from '../support/app';
+import { launchApp, pressControl, flushUpdates, typeOnKeypad } from '../support/app';
 import { expectValue, launchRecordingApp, pressAndConfirm, pressTile } from '../support/dashboard';
 
 const PARIS = { lat: 48.8584, lon: 2.2945 };
@@ -19,26 +19,26 @@ describe('coordinates', () => {
     const app = await launchApp({ origin: PARIS });
     await app.emitFix();
     fireEvent(screen.getByTestId('coordinates-tile'), 'longPress');
-    await settle();
+    await flushUpdates();
     expect(app.platform.state.clipboardText).toBe('48.85840°N 2.29450°E');
   });
 });
 
 describe('start time', () => {
   async function setStartTime(digits: string) {
-    await press('Menu');
-    await press('Start time');
+    await pressControl('Menu');
+    await pressControl('Start time');
     await typeOnKeypad(digits);
-    await press('Set');
+    await pressControl('Set');
   }
 
   test('acceptance 9: set 10 s ahead, it counts down, passes 0 and counts up', async () => {
     const app = await launchApp();
     await setStartTime('100010');
     expectValue('startTime', '−0:10');
-    await app.wait(10_000);
+    await app.advanceTime(10_000);
     expectValue('startTime', '0:00');
-    await app.wait(3000);
+    await app.advanceTime(3000);
     expectValue('startTime', '+0:03');
   });
 
@@ -50,11 +50,11 @@ describe('start time', () => {
 
   test('the shortcut sets the next full minute', async () => {
     const app = await launchApp();
-    await app.wait(20_000);
-    await press('Menu');
-    await press('Start time');
-    await press('Next minute');
-    await press('Set');
+    await app.advanceTime(20_000);
+    await pressControl('Menu');
+    await pressControl('Start time');
+    await pressControl('Next minute');
+    await pressControl('Set');
     expectValue('startTime', '−0:40');
   });
 
@@ -62,7 +62,7 @@ describe('start time', () => {
     await launchApp();
     await setStartTime('1005');
     await pressTile('start-time');
-    await press('Clear');
+    await pressControl('Clear');
     expectValue('startTime', '—');
   });
 
@@ -86,35 +86,35 @@ describe('start time', () => {
 describe('stopwatch', () => {
   test('it runs on across a restart', async () => {
     const app = await launchApp();
-    await press('Start stopwatch');
-    await app.wait(5000);
-    await app.restart();
-    await app.wait(2500);
+    await pressControl('Start stopwatch');
+    await app.advanceTime(5000);
+    await app.restartApp();
+    await app.advanceTime(2500);
     expectValue('stopwatch', '00:07.5');
   });
 
   test('it holds its value when stopped', async () => {
     const app = await launchApp();
-    await press('Start stopwatch');
-    await app.wait(1200);
-    await press('Stop stopwatch');
-    await app.wait(5000);
+    await pressControl('Start stopwatch');
+    await app.advanceTime(1200);
+    await pressControl('Stop stopwatch');
+    await app.advanceTime(5000);
     expectValue('stopwatch', '00:01.2');
   });
 
   test('a confirmed reset restarts it from the first tap', async () => {
     const app = await launchApp();
-    await press('Start stopwatch');
-    await app.wait(5000);
+    await pressControl('Start stopwatch');
+    await app.advanceTime(5000);
     await pressAndConfirm(app, 'Reset stopwatch');
     expectValue('stopwatch', '00:00.5');
   });
 
   test('when its tile is hidden, its controls are in the menu', async () => {
     const app = await launchApp({ settings: { visibleTiles: [] } });
-    await press('Menu');
-    await press('Start stopwatch');
-    await app.wait(1000);
+    await pressControl('Menu');
+    await pressControl('Start stopwatch');
+    await app.advanceTime(1000);
     expectValue('stopwatch', '00:01.0');
   });
 });
@@ -122,10 +122,10 @@ describe('stopwatch', () => {
 describe('waypoints and splits', () => {
   test('a waypoint records the note and the readings shown between fixes', async () => {
     const app = await launchRecordingApp();
-    await press('Next note');
-    await app.cruise(500);
-    await app.wait(800);
-    await press('Waypoint');
+    await pressControl('Next note');
+    await app.driveAtSpeed(500);
+    await app.advanceTime(800);
+    await pressControl('Waypoint');
     expect(await app.connection.getAll('SELECT * FROM waypoints', [])).toMatchObject([
       { sequence_number: 1, note_number: 1, total_distance_m: expect.closeTo(520) },
     ]);
@@ -133,17 +133,17 @@ describe('waypoints and splits', () => {
 
   test('a waypoint is refused without a current fix', async () => {
     const app = await launchRecordingApp();
-    await app.wait(5000);
-    await press('Waypoint');
+    await app.advanceTime(5000);
+    await pressControl('Waypoint');
     expect(screen.getByText('Waypoint not saved')).toBeOnTheScreen();
     expect(await app.connection.getAll('SELECT * FROM waypoints', [])).toEqual([]);
   });
 
   test('a split keeps its values while the counters run on', async () => {
     const app = await launchRecordingApp();
-    await app.cruise(500);
+    await app.driveAtSpeed(500);
     await pressTile('partial');
-    await app.cruise(100);
+    await app.driveAtSpeed(100);
     expect(screen.getByText('Total 0.50 · Partial 0.50')).toBeOnTheScreen();
     expect(screen.getByText('Split at 10:00:20.0')).toBeOnTheScreen();
     expectValue('partial', '0.60');
@@ -152,15 +152,15 @@ describe('waypoints and splits', () => {
 
 test('the note number stops at 0', async () => {
   await launchRecordingApp();
-  await press('Previous note');
+  await pressControl('Previous note');
   expectValue('note', '0');
 });
 
 test('the heading keeps its last value at a stop', async () => {
   const app = await launchApp();
-  await app.cruise(50);
+  await app.driveAtSpeed(50);
   const { headingDeg } = app.vehicle.createFix(0, 1);
-  await app.park(3);
+  await app.parkCar(3);
   expectValue('heading', new RegExp(`^0*${Math.round(headingDeg!)}°`));
 });
 

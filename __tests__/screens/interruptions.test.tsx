@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
-import { openScreen, press, settle } from '../support/app';
+import { openScreen, pressControl, flushUpdates } from '../support/app';
 import { expectCounters, launchRecordingApp } from '../support/dashboard';
 
 describe("Android's back button", () => {
@@ -19,20 +19,20 @@ describe("Android's back button", () => {
   async function pressBack() {
     const event = { type: 'hardwareBackPress', timeStamp: Date.now() };
     act(() => void listeners.some((listener) => listener(event)));
-    await settle();
+    await flushUpdates();
   }
 
   test('closes the menu', async () => {
     await launchRecordingApp();
-    await press('Menu');
+    await pressControl('Menu');
     await pressBack();
     expect(screen.queryByLabelText('Finish trip')).toBeNull();
   });
 
   test('closes the finish dialog without finishing the trip', async () => {
     await launchRecordingApp();
-    await press('Menu');
-    await press('Finish trip');
+    await pressControl('Menu');
+    await pressControl('Finish trip');
     await pressBack();
     expect(screen.queryByText('Finish this trip?')).toBeNull();
     expect(screen.getByTestId('trip-status')).toHaveTextContent('Recording');
@@ -48,7 +48,7 @@ describe("Android's back button", () => {
   test('on the dashboard leaves the trip recording', async () => {
     const app = await launchRecordingApp();
     await pressBack();
-    await app.drive(300);
+    await app.driveDistance(300);
     expectCounters('0.30', '0.30');
   });
 });
@@ -58,15 +58,15 @@ test('after a screen crashes, recording continues and the dashboard can be reope
   jest.spyOn(console, 'error').mockImplementation(() => undefined);
   const app = await launchRecordingApp();
   const { useKeyPresses } = app.platform;
-  await press('Menu');
+  await pressControl('Menu');
   app.platform.useKeyPresses = () => {
     throw new Error('Render failure');
   };
-  await press('Close');
+  await pressControl('Close');
   expect(screen.getByText('This screen ran into a problem')).toBeOnTheScreen();
 
-  await app.drive(400);
+  await app.driveDistance(400);
   app.platform.useKeyPresses = useKeyPresses;
-  await press('Go to dashboard');
+  await pressControl('Go to dashboard');
   expectCounters('0.40', '0.40');
 });

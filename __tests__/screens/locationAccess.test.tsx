@@ -5,8 +5,8 @@ import {
   getControl,
   launchAppOn,
   openScreen,
-  press,
-  settle,
+  pressControl,
+  flushUpdates,
   type RunningApp,
 } from '../support/app';
 import { expectCounters, expectValue, launchRecordingApp } from '../support/dashboard';
@@ -21,10 +21,10 @@ async function launchWithAccess(access: Partial<FakeLocationSettings>, options?:
 /** Leaves the app, changes the system settings and returns. */
 async function changeSystemSettings(app: RunningApp, changes: Partial<FakeLocationSettings>) {
   act(() => app.platform.setLifecycleState('background'));
-  await settle();
+  await flushUpdates();
   Object.assign(app.platform.location.settings, changes);
   act(() => app.platform.setLifecycleState('active'));
-  await settle();
+  await flushUpdates();
 }
 
 const FULL_ACCESS = { permission: 'granted', isLocationEnabled: true } as const;
@@ -44,7 +44,7 @@ describe('the first launch', () => {
 
   test('opens the dashboard when location is allowed', async () => {
     await launchWithAccess({ permission: 'undetermined' });
-    await press('Allow location');
+    await pressControl('Allow location');
     expectCounters('0.00', '0.00');
     expect(getControl('Start')).toBeEnabled();
   });
@@ -53,42 +53,42 @@ describe('the first launch', () => {
 describe('acceptance 11: with the permission denied', () => {
   async function denyPermission() {
     const app = await launchWithAccess({ permission: 'undetermined', permissionAnswer: 'denied' });
-    await press('Allow location');
+    await pressControl('Allow location');
     return app;
   }
 
   test('the dashboard is read-only and its GPS tiles show "No GPS"', async () => {
     await denyPermission();
-    await press('Continue without GPS');
+    await pressControl('Continue without GPS');
     for (const tileName of ['speed', 'heading', 'partialAverage']) expectValue(tileName, 'No GPS');
     expect(getControl('Start')).toBeDisabled();
   });
 
   test('Retry on the permission screen reopens the request', async () => {
     const app = await denyPermission();
-    await press('Retry');
+    await pressControl('Retry');
     expect(app.platform.location.prompts).toEqual(['permission', 'permission']);
   });
 
   test('Retry on the dashboard reopens the request and enables Start', async () => {
     const app = await denyPermission();
-    await press('Continue without GPS');
+    await pressControl('Continue without GPS');
     app.platform.location.settings.permissionAnswer = 'granted';
-    await press('Retry');
+    await pressControl('Retry');
     expect(getControl('Start')).toBeEnabled();
   });
 
   test('the next launch skips the permission screen', async () => {
     const app = await denyPermission();
-    await press('Continue without GPS');
-    await app.restart();
+    await pressControl('Continue without GPS');
+    await app.restartApp();
     expectValue('speed', 'No GPS');
   });
 });
 
 test('Retry opens the system settings when no prompt can appear', async () => {
   const app = await launchWithAccess({ permission: 'blocked' });
-  await press('Retry');
+  await pressControl('Retry');
   expect(app.platform.location.prompts).toEqual(['appSettings']);
 });
 
@@ -96,7 +96,7 @@ describe.each(PROBLEMS)('"%s"', (title, access, expectedPage) => {
   test('is shown on the permission screen with a way to the system settings', async () => {
     const app = await launchWithAccess(access);
     expect(screen.getByText(title)).toBeOnTheScreen();
-    await press('Open settings');
+    await pressControl('Open settings');
     expect(app.platform.location.prompts).toEqual([expectedPage]);
   });
 
@@ -115,10 +115,10 @@ describe.each(PROBLEMS)('"%s"', (title, access, expectedPage) => {
 
   test('during a trip ends by itself, and the count continues', async () => {
     const app = await launchRecordingApp();
-    await app.drive(300);
+    await app.driveDistance(300);
     await changeSystemSettings(app, access);
     await changeSystemSettings(app, FULL_ACCESS);
-    await app.drive(200);
+    await app.driveDistance(200);
     expect(screen.queryByText(title)).toBeNull();
     expectCounters('0.50', '0.50');
   });
@@ -127,10 +127,10 @@ describe.each(PROBLEMS)('"%s"', (title, access, expectedPage) => {
 test('the dashboard follows the quick settings with no change of app state', async () => {
   const app = await launchRecordingApp();
   app.platform.location.settings.isLocationEnabled = false;
-  await app.wait(ACCESS_POLL_INTERVAL_MS);
+  await app.advanceTime(ACCESS_POLL_INTERVAL_MS);
   expect(screen.getByText('Location is off')).toBeOnTheScreen();
   app.platform.location.settings.isLocationEnabled = true;
-  await app.wait(ACCESS_POLL_INTERVAL_MS);
+  await app.advanceTime(ACCESS_POLL_INTERVAL_MS);
   expect(screen.queryByText('Location is off')).toBeNull();
 });
 
@@ -143,52 +143,52 @@ describe('background access', () => {
       backgroundPermission: 'undetermined',
       backgroundPermissionAnswer,
     });
-    await press('Start');
+    await pressControl('Start');
     return app;
   }
 
   test('is explained at the first Start without delaying the count', async () => {
     const app = await startFirstTrip();
-    await app.drive(300);
+    await app.driveDistance(300);
     expect(screen.getByText(EXPLANATION)).toBeOnTheScreen();
-    await press('Not now');
+    await pressControl('Not now');
     expectCounters('0.30', '0.30');
   });
 
   test('once allowed, starts the task and shows no warning', async () => {
     const app = await startFirstTrip();
-    await press('Allow');
+    await pressControl('Allow');
     expect(app.platform.location.listRunningSources()).toEqual(['task']);
     expect(screen.queryByText(WARNING)).toBeNull();
   });
 
   test('once refused, leaves a warning whose remedy opens the system settings', async () => {
     const app = await startFirstTrip('blocked');
-    await press('Allow');
+    await pressControl('Allow');
     expect(screen.getByText(WARNING)).toBeOnTheScreen();
-    await press('Allow');
+    await pressControl('Allow');
     expect(app.platform.location.prompts).toEqual(['backgroundPermission', 'appSettings']);
   });
 
   test('has a warning that can be dismissed', async () => {
     await startFirstTrip();
-    await press('Not now');
-    await press('Close');
+    await pressControl('Not now');
+    await pressControl('Close');
     expect(screen.queryByText(WARNING)).toBeNull();
   });
 
   test('is not explained again after a restart', async () => {
     const app = await startFirstTrip();
-    await press('Not now');
-    await app.restart();
-    await press('Resume');
+    await pressControl('Not now');
+    await app.restartApp();
+    await pressControl('Resume');
     expect(screen.queryByText(EXPLANATION)).toBeNull();
   });
 
   test('warns when the task cannot start', async () => {
     const app = await launchWithAccess({});
     app.platform.location.startBackgroundUpdates = () => Promise.reject(new Error('Not allowed'));
-    await press('Start');
+    await pressControl('Start');
     expect(screen.getByText(WARNING)).toBeOnTheScreen();
   });
 });
@@ -198,14 +198,14 @@ describe('the background row in Settings', () => {
     await launchWithAccess({ backgroundPermission: 'undetermined' });
     await openScreen('Settings');
     expect(screen.getByText(/^Off\. Counting pauses/)).toBeOnTheScreen();
-    await press('Allow');
+    await pressControl('Allow');
     expect(screen.getByText(/^On\. Counting continues/)).toBeOnTheScreen();
   });
 
   test('opens the system settings when no prompt can appear', async () => {
     const app = await launchWithAccess({ backgroundPermission: 'blocked' });
     await openScreen('Settings');
-    await press('Open settings');
+    await pressControl('Open settings');
     expect(app.platform.location.prompts).toEqual(['appSettings']);
   });
 
@@ -215,7 +215,7 @@ describe('the background row in Settings', () => {
       { settings: { hasPassedPermissionScreen: true } },
     );
     await openScreen('Settings');
-    await press('Allow');
+    await pressControl('Allow');
     expect(app.platform.location.prompts).toEqual(['permission', 'backgroundPermission']);
   });
 });

@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { launchApp, openScreen, press, type RunningApp } from '../support/app';
+import { launchApp, openScreen, pressControl, type RunningApp } from '../support/app';
 import { expectCounters, expectValue, launchRecordingApp } from '../support/dashboard';
 
 async function pressKey(app: RunningApp, key: string, isRepeat = false) {
@@ -8,25 +8,25 @@ async function pressKey(app: RunningApp, key: string, isRepeat = false) {
 
 async function assignKey(app: RunningApp, command: string, key: string) {
   await openScreen('Settings');
-  await press('Remote and sound');
-  await press(new RegExp(`^${command}:`));
+  await pressControl('Remote and sound');
+  await pressControl(new RegExp(`^${command}:`));
   await pressKey(app, key);
 }
 
 test('two presses of the reset key reset the partial', async () => {
   const app = await launchRecordingApp();
-  await app.drive(500);
+  await app.driveDistance(500);
   await pressKey(app, 'Enter');
-  await app.wait(500);
+  await app.advanceTime(500);
   await pressKey(app, 'Enter');
   expectCounters('0.50', '0.00');
 });
 
 test('a held key never confirms a reset', async () => {
   const app = await launchRecordingApp();
-  await app.drive(500);
+  await app.driveDistance(500);
   await pressKey(app, 'Enter');
-  await app.wait(500);
+  await app.advanceTime(500);
   await pressKey(app, 'Enter', true);
   expectCounters('0.50', '0.50');
 });
@@ -40,7 +40,7 @@ test('a held ± key repeats', async () => {
 
 test('keys do nothing while a dialog is open', async () => {
   const app = await launchRecordingApp();
-  await press('Menu');
+  await pressControl('Menu');
   await pressKey(app, 'ArrowRight');
   expect(app.services.stores.session.getState().trip.noteNumber).toBe(0);
 });
@@ -49,14 +49,14 @@ test('keys do nothing on another screen', async () => {
   const app = await launchRecordingApp();
   await openScreen('Settings');
   await pressKey(app, 'ArrowRight');
-  await press('Back');
+  await pressControl('Back');
   expectValue('note', '0');
 });
 
 test('a key is assigned by pressing it', async () => {
   const app = await launchRecordingApp();
   await assignKey(app, 'Next note', '87');
-  await press('Back');
+  await pressControl('Back');
   await pressKey(app, '87');
   expectValue('note', '1');
 });

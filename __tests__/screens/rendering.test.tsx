@@ -7,11 +7,11 @@ afterEach(() => jest.restoreAllMocks());
 
 test('a tick renders only the tiles whose text changed', async () => {
   const app = await launchRecordingApp();
-  await app.cruise(100, 180);
+  await app.driveAtSpeed(100, 180);
   layOutViews();
   // Every laid-out label and value estimates its width once per render.
   const estimateWidth = jest.spyOn(textWidth, 'estimateTextWidthEm');
-  await app.wait(100);
+  await app.advanceTime(100);
   expect(estimateWidth.mock.calls.map(([text]) => text)).toEqual(['0.11', '0.11']);
 });
 
@@ -20,7 +20,7 @@ test('the readings do not tick while another screen is open', async () => {
   await openScreen('Settings');
   const listener = jest.fn();
   app.services.stores.readings.subscribe(listener);
-  await app.wait(2000);
+  await app.advanceTime(2000);
   expect(listener).not.toHaveBeenCalled();
 });
 
@@ -29,6 +29,6 @@ test('the readings do not tick while the app is hidden', async () => {
   await act(async () => app.platform.setLifecycleState('background'));
   const listener = jest.fn();
   app.services.stores.readings.subscribe(listener);
-  await app.wait(2000);
+  await app.advanceTime(2000);
   expect(listener).not.toHaveBeenCalled();
 });

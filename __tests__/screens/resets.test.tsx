@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { getControl, press } from '../support/app';
+import { getControl, pressControl } from '../support/app';
 import {
   expectCounters,
   expectValue,
@@ -10,50 +10,50 @@ import {
 describe('Reset partial', () => {
   test('acceptance 3: a tap and Confirm zero Partial and keep Total', async () => {
     const app = await launchRecordingApp();
-    await app.drive(1000);
+    await app.driveDistance(1000);
     await pressAndConfirm(app, 'Reset partial');
     expectCounters('1.00', '0.00');
   });
 
   test('acceptance 4: a double tap resets nothing', async () => {
     const app = await launchRecordingApp();
-    await app.drive(1000);
-    await press('Reset partial');
-    await app.wait(200);
-    await press('Confirm');
+    await app.driveDistance(1000);
+    await pressControl('Reset partial');
+    await app.advanceTime(200);
+    await pressControl('Confirm');
     expectCounters('1.00', '1.00');
   });
 
   test('a burst of taps that lasts over 300 ms resets nothing', async () => {
     const app = await launchRecordingApp();
-    await app.drive(1000);
+    await app.driveDistance(1000);
     for (let tapIndex = 0; tapIndex < 6; tapIndex++) {
-      await press(/^(Reset partial|Confirm)$/);
-      await app.wait(200);
+      await pressControl(/^(Reset partial|Confirm)$/);
+      await app.advanceTime(200);
     }
     expectCounters('1.00', '1.00');
   });
 
   test('the confirm state ends after 2 s', async () => {
     const app = await launchRecordingApp();
-    await press('Reset partial');
-    await app.wait(2001);
+    await pressControl('Reset partial');
+    await app.advanceTime(2001);
     expect(screen.queryByLabelText('Confirm')).toBeNull();
   });
 
   test('it counts from the first tap', async () => {
     const app = await launchRecordingApp();
-    await app.cruise(500);
-    await press('Reset partial');
-    await app.cruise(50);
-    await press('Confirm');
+    await app.driveAtSpeed(500);
+    await pressControl('Reset partial');
+    await app.driveAtSpeed(50);
+    await pressControl('Confirm');
     expectCounters('0.55', '0.05');
   });
 
   test('30 s into a 40 s tunnel at 90 km/h, it leaves the tunnel at 0.25', async () => {
     const app = await launchRecordingApp();
-    await app.cruise(100);
-    await app.wait(30_000);
+    await app.driveAtSpeed(100);
+    await app.advanceTime(30_000);
     await pressAndConfirm(app, 'Reset partial');
     await app.driveWithoutSignal(1000, 9.5);
     await app.emitFix(90);
@@ -62,10 +62,10 @@ describe('Reset partial', () => {
 
   test('it restarts the partial average and leaves the note number', async () => {
     const app = await launchRecordingApp();
-    await app.drive(500, 90);
-    await press('Next note');
+    await app.driveDistance(500, 90);
+    await pressControl('Next note');
     await pressAndConfirm(app, 'Reset partial');
-    await app.drive(200, 36);
+    await app.driveDistance(200, 36);
     expectValue('partialAverage', '36 km/h');
     expectValue('note', '1');
   });
@@ -74,27 +74,27 @@ describe('Reset partial', () => {
 describe('Reset total', () => {
   test('it zeroes both counters from the first tap once the dialog is confirmed', async () => {
     const app = await launchRecordingApp();
-    await app.drive(1000);
+    await app.driveDistance(1000);
     await pressAndConfirm(app, 'Reset total');
-    await app.drive(200);
-    await press('Reset both');
+    await app.driveDistance(200);
+    await pressControl('Reset both');
     expectCounters('0.20', '0.20');
   });
 
   test('cancelling the dialog changes nothing', async () => {
     const app = await launchRecordingApp();
-    await app.drive(1000);
+    await app.driveDistance(1000);
     await pressAndConfirm(app, 'Reset total');
-    await press('Cancel');
+    await pressControl('Cancel');
     expectCounters('1.00', '1.00');
   });
 
   test('it clears the average and keeps the maximum speed', async () => {
     const app = await launchRecordingApp({ settings: { visibleTiles: ['average', 'maxSpeed'] } });
-    await app.drive(500);
+    await app.driveDistance(500);
     await pressAndConfirm(app, 'Reset total');
-    await press('Reset both');
-    await app.park(9);
+    await pressControl('Reset both');
+    await app.parkCar(9);
     expectValue('average', '— km/h');
     expectValue('maxSpeed', '90 km/h');
   });
@@ -103,8 +103,8 @@ describe('Reset total', () => {
 describe('the ± buttons', () => {
   test('they change Partial and leave Total', async () => {
     const app = await launchRecordingApp();
-    await app.drive(500);
-    await press('Partial +0.01');
+    await app.driveDistance(500);
+    await pressControl('Partial +0.01');
     expectCounters('0.50', '0.51');
   });
 
@@ -112,23 +112,23 @@ describe('the ± buttons', () => {
     await launchRecordingApp({
       settings: { unit: 'mi', isCalibrationEnabled: true, calibrationFactor: 1.1 },
     });
-    for (let pressIndex = 0; pressIndex < 10; pressIndex++) await press('Partial +0.01');
+    for (let pressIndex = 0; pressIndex < 10; pressIndex++) await pressControl('Partial +0.01');
     expectValue('partial', '0.10');
   });
 
   test('they stop at 0', async () => {
     await launchRecordingApp();
-    await press('Partial −0.01');
-    await press('Partial +0.01');
+    await pressControl('Partial −0.01');
+    await pressControl('Partial +0.01');
     expectValue('partial', '0.01');
   });
 
   test('they repeat while held, and stop at the release', async () => {
     const app = await launchRecordingApp();
     fireEvent(getControl('Partial +0.01'), 'longPress');
-    await app.wait(500);
+    await app.advanceTime(500);
     fireEvent(getControl('Partial +0.01'), 'pressOut');
-    await app.wait(500);
+    await app.advanceTime(500);
     expectValue('partial', '0.05');
   });
 });

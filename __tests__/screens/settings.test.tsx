@@ -1,17 +1,17 @@
 import { act, screen } from '@testing-library/react-native';
-import { launchApp, openScreen, press } from '../support/app';
+import { launchApp, openScreen, pressControl } from '../support/app';
 import { expectCounters, expectValue, launchRecordingApp } from '../support/dashboard';
 
 async function changeSettings(...labels: string[]) {
   await openScreen('Settings');
-  for (const label of labels) await press(label);
-  await press('Back');
+  for (const label of labels) await pressControl(label);
+  await pressControl('Back');
 }
 
 test('acceptance 5: in miles, 1.609 km shows 1.00', async () => {
   const app = await launchRecordingApp();
   await changeSettings('Miles');
-  await app.drive(1609);
+  await app.driveDistance(1609);
   expectCounters('1.00', '1.00');
   expect(screen.getByText('TOTAL mi')).toBeOnTheScreen();
 });
@@ -19,10 +19,10 @@ test('acceptance 5: in miles, 1.609 km shows 1.00', async () => {
 test('acceptance 12: choosing French switches every label at once', async () => {
   await launchApp();
   await openScreen('Settings');
-  await press('Display');
-  await press('Français');
+  await pressControl('Display');
+  await pressControl('Français');
   expect(screen.getByText('Réglages')).toBeOnTheScreen();
-  await press('Retour');
+  await pressControl('Retour');
   expect(screen.getByText('Partiel à zéro')).toBeOnTheScreen();
   expect(
     screen.queryByText(/Start|Reset|SPEED|PARTIAL|HEADING|STOPWATCH|Ready|Hold to/),
@@ -33,7 +33,7 @@ test('acceptance 12: choosing French switches every label at once', async () => 
 test('a setting survives a restart', async () => {
   const app = await launchApp();
   await changeSettings('Miles');
-  await app.restart();
+  await app.restartApp();
   expect(screen.getByText('SPEED mph')).toBeOnTheScreen();
 });
 
@@ -48,8 +48,8 @@ test('a stricter accuracy filter applies to the next fix', async () => {
 test('the logging interval thins the stored points', async () => {
   const app = await launchApp();
   await changeSettings('Increase: Logging interval');
-  await press('Start');
-  await app.cruise(500);
+  await pressControl('Start');
+  await app.driveAtSpeed(500);
   expect(await app.connection.getAll('SELECT point_index FROM track_points', [])).toHaveLength(11);
 });
 
@@ -69,13 +69,13 @@ test('a tile can be moved', async () => {
 test('a tile that does not fit is on the next page', async () => {
   await launchApp();
   await changeSettings('Tiles', 'Altitude');
-  await press('Tiles, page 1 of 2');
+  await pressControl('Tiles, page 1 of 2');
   expectValue('altitude', '— m');
 });
 
 test('a tap on the official minute sets the rally clock', async () => {
   const app = await launchApp();
-  await app.wait(57_700);
+  await app.advanceTime(57_700);
   await changeSettings('Rally', 'Tap on the official minute');
   expectValue('time', '10:01:00');
 });
@@ -85,7 +85,7 @@ test('a failed write shows an error, keeps the value and is retried', async () =
   jest.spyOn(app.platform.keyValueStorage, 'setItem').mockRejectedValueOnce(new Error('Disk full'));
   await changeSettings('Miles');
   expect(screen.getByText('Settings not saved')).toBeOnTheScreen();
-  await press('Retry');
-  await app.restart();
+  await pressControl('Retry');
+  await app.restartApp();
   expect(screen.getByText('SPEED mph')).toBeOnTheScreen();
 });

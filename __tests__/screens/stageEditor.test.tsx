@@ -1,5 +1,5 @@
 import { screen, within } from '@testing-library/react-native';
-import { getControl, openScreen, press, typeOnKeypad } from '../support/app';
+import { getControl, openScreen, pressControl, typeOnKeypad } from '../support/app';
 import {
   expectRow,
   getStageRun,
@@ -12,10 +12,10 @@ import {
 
 async function launchEditorOfRunningStage() {
   const app = await launchStageList();
-  await press(`Start ${SAMPLE_NAME}`);
-  await press('Start now');
+  await pressControl(`Start ${SAMPLE_NAME}`);
+  await pressControl('Start now');
   await openScreen('Stages');
-  await press(SAMPLE_NAME);
+  await pressControl(SAMPLE_NAME);
   return app;
 }
 
@@ -29,7 +29,7 @@ test('Next goes from distance to speed to a new row, each with its ideal time', 
 
 test('a pause delays its own row and the rows after it', async () => {
   await launchSampleEditor();
-  await press('Row 2, pause at its start');
+  await pressControl('Row 2, pause at its start');
   await typeOnKeypad('30');
   expectRow(1, '0.00 5.00 31 — 09:40.6');
   expectRow(2, '5.00 10.00 29 30 20:31.3');
@@ -57,15 +57,15 @@ test('a number that is still being typed is not reported', async () => {
 test('Start stage with an incomplete row selects the empty cell and names the problem', async () => {
   await launchBlankEditor();
   await typeOnKeypad('5');
-  await press('Start stage');
+  await pressControl('Start stage');
   expect(getControl('Row 1, speed')).toBeSelected();
   expect(screen.getByText('The speed is missing.')).toBeOnTheScreen();
 });
 
 test('a row is inserted above the selected one', async () => {
   await launchSampleEditor();
-  await press('Row 2, speed');
-  await press('Insert row above');
+  await pressControl('Row 2, speed');
+  await pressControl('Insert row above');
   await typeCells('7', '60');
   expectRow(2, '5.00 7.00 60 — 11:40.6');
   expectRow(3, '7.00 10.00 29 — 17:53.1');
@@ -73,21 +73,21 @@ test('a row is inserted above the selected one', async () => {
 
 test('deleting a row extends the next one', async () => {
   await launchSampleEditor();
-  await press('Delete row');
+  await pressControl('Delete row');
   expectRow(1, '0.00 10.00 29 — 20:41.4');
 });
 
 test('Undo restores a deleted row', async () => {
   await launchSampleEditor();
-  await press('Delete row');
-  await press('Undo');
+  await pressControl('Delete row');
+  await pressControl('Undo');
   expectRow(1, '0.00 5.00 31 — 09:40.6');
 });
 
 test('Undo restores an overwritten value in one step', async () => {
   await launchSampleEditor();
   await typeOnKeypad('4.75');
-  await press('Undo');
+  await pressControl('Undo');
   expectRow(1, '0.00 5.00 31 — 09:40.6');
 });
 
@@ -95,15 +95,15 @@ test('an incomplete row survives a crash', async () => {
   const app = await launchBlankEditor();
   await typeCells('5', '40');
   await typeOnKeypad('7.2');
-  await app.restart();
+  await app.restartApp();
   await openScreen('Stages');
-  await press('Stage 1');
+  await pressControl('Stage 1');
   expect(getControl('Row 2, distance')).toHaveTextContent('7.20');
 });
 
 test('a stage keeps its unit when the setting changes', async () => {
   await launchStageList({ settings: { unit: 'mi' } });
-  await press(SAMPLE_NAME);
+  await pressControl(SAMPLE_NAME);
   expect(screen.getByText('KM/H')).toBeOnTheScreen();
   expectRow(1, '0.00 5.00 31 — 09:40.6');
 });
@@ -123,16 +123,16 @@ describe('while the database refuses writes', () => {
 
   test('the edit outlives the editor', async () => {
     await launchEditorWithFailedSave();
-    await press('Back');
-    await press(SAMPLE_NAME);
+    await pressControl('Back');
+    await pressControl(SAMPLE_NAME);
     expect(getControl('Row 1, distance')).toHaveTextContent('4.00');
   });
 
   test('Retry stores the edit once writes succeed again', async () => {
     const app = await launchEditorWithFailedSave();
     await app.connection.execute('PRAGMA query_only = OFF');
-    await press('Retry');
-    await app.restart();
+    await pressControl('Retry');
+    await app.restartApp();
     const [stage] = await app.services.stages.listStages();
     expect(stage?.rows[0]?.endDistance).toBe(4);
   });
@@ -148,7 +148,7 @@ describe('while the stage is running', () => {
   test('Apply changes updates the run and returns to the dashboard', async () => {
     const app = await launchEditorOfRunningStage();
     await typeCells('4', '36');
-    await press('Apply changes');
+    await pressControl('Apply changes');
     expect(getStageRun(app)?.stage.rows[0]).toEqual({ endDistance: 4, speed: 36, pauseS: 0 });
     expect(getControl('Menu')).toBeOnTheScreen();
   });
@@ -156,7 +156,7 @@ describe('while the stage is running', () => {
   test('an invalid table is not applied', async () => {
     const app = await launchEditorOfRunningStage();
     await typeOnKeypad('11');
-    await press('Apply changes');
+    await pressControl('Apply changes');
     expect(getStageRun(app)?.stage.rows[0]?.endDistance).toBe(5);
     expect(getControl('Row 2, distance')).toBeSelected();
   });
@@ -164,9 +164,9 @@ describe('while the stage is running', () => {
   test('leaving with unapplied changes needs a confirmation', async () => {
     await launchEditorOfRunningStage();
     await typeOnKeypad('4');
-    await press('Back');
+    await pressControl('Back');
     expect(screen.getByText('Leave without applying?')).toBeOnTheScreen();
-    await press('Leave');
+    await pressControl('Leave');
     expect(getControl('New stage')).toBeOnTheScreen();
   });
 });

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import type { PickedDocument } from '../../src/platform/documentPicker';
-import { launchApp, openScreen, press } from '../support/app';
+import { launchApp, openScreen, pressControl } from '../support/app';
 import { expectRow, launchSampleEditor } from '../support/stageScreens';
 
 const TABLE_TEXT = 'Von;Bis;Schnitt (km/h)\n0;2,5;45\n2,5;6;42';
@@ -8,14 +8,14 @@ const TABLE_TEXT = 'Von;Bis;Schnitt (km/h)\n0;2,5;45\n2,5;6;42';
 async function launchImportDialog() {
   const app = await launchApp();
   await openScreen('Stages');
-  await press('Import');
+  await pressControl('Import');
   return app;
 }
 
 async function pasteText(text: string) {
   const app = await launchImportDialog();
   app.platform.state.clipboardText = text;
-  await press('Paste copied text');
+  await pressControl('Paste copied text');
   return app;
 }
 
@@ -27,7 +27,7 @@ async function chooseFile(document: Partial<PickedDocument>) {
     readText: async () => TABLE_TEXT,
     ...document,
   };
-  await press('Choose a CSV file');
+  await pressControl('Choose a CSV file');
   return app;
 }
 
@@ -39,15 +39,15 @@ test('pasted text is previewed with its ideal times before anything is saved', a
 
 test('a saved file opens in the editor under the name of the file', async () => {
   await chooseFile({});
-  await press('Save');
+  await pressControl('Save');
   expect(screen.getByRole('heading', { name: 'Lameirinha' })).toBeOnTheScreen();
   expectRow(2, '2.50 6.00 42 — 08:20.0');
 });
 
 test('the unit of a table that names none can be chosen', async () => {
   const app = await pasteText('to,speed\n2,30');
-  await press('mi');
-  await press('Save');
+  await pressControl('mi');
+  await pressControl('Save');
   expect(await app.services.stages.listStages()).toMatchObject([{ unit: 'mi' }]);
 });
 
@@ -81,17 +81,17 @@ test('a file that cannot be read is reported', async () => {
 
 test('cancelling the file picker returns to the choice of source', async () => {
   await launchImportDialog();
-  await press('Choose a CSV file');
+  await pressControl('Choose a CSV file');
   expect(screen.getByText(/One row per speed/)).toBeOnTheScreen();
 });
 
 test('an import in the editor replaces the rows until it is undone', async () => {
   const app = await launchSampleEditor();
   app.platform.state.clipboardText = TABLE_TEXT;
-  await press('Import');
-  await press('Paste copied text');
-  await press('Replace rows');
+  await pressControl('Import');
+  await pressControl('Paste copied text');
+  await pressControl('Replace rows');
   expectRow(1, '0.00 2.50 45 — 03:20.0');
-  await press('Undo');
+  await pressControl('Undo');
   expectRow(1, '0.00 5.00 31 — 09:40.6');
 });

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { getControl, launchApp, openScreen, press, typeOnKeypad } from '../support/app';
+import { getControl, launchApp, openScreen, pressControl, typeOnKeypad } from '../support/app';
 import { expectCounters } from '../support/dashboard';
 import { START_TIME } from '../support/device';
 import {
@@ -13,16 +13,16 @@ import {
 
 async function launchListWithRunningStage() {
   const app = await launchStageList();
-  await press(`Start ${SAMPLE_NAME}`);
-  await press('Start now');
+  await pressControl(`Start ${SAMPLE_NAME}`);
+  await pressControl('Start now');
   await openScreen('Stages');
   return app;
 }
 
 async function deleteSampleStage() {
-  await press(`More for ${SAMPLE_NAME}`);
-  await press('Delete');
-  await press('Delete');
+  await pressControl(`More for ${SAMPLE_NAME}`);
+  await pressControl('Delete');
+  await pressControl('Delete');
 }
 
 test('the empty list explains the feature', async () => {
@@ -34,31 +34,31 @@ test('the empty list explains the feature', async () => {
 test('the list shows the length and ideal time of a stage that was just typed', async () => {
   await launchBlankEditor();
   await typeCells('6', '30', '9', '45');
-  await press('Back');
+  await pressControl('Back');
   expect(screen.getByText('2 speeds · 9.00 km · 16:00.0')).toBeOnTheScreen();
 });
 
 test('an incomplete stage cannot be started from the list', async () => {
   await launchBlankEditor();
   await typeOnKeypad('6');
-  await press('Back');
+  await pressControl('Back');
   expect(getControl('Start Stage 1')).toBeDisabled();
 });
 
 test('a renamed stage shows its new name', async () => {
   await launchStageList();
-  await press(`More for ${SAMPLE_NAME}`);
-  await press('Rename');
+  await pressControl(`More for ${SAMPLE_NAME}`);
+  await pressControl('Rename');
   fireEvent.changeText(getControl('Stage name'), "Sant'Ana; {{1}}");
-  await press('Save');
+  await pressControl('Save');
   expect(screen.getByText("Sant'Ana; {{1}}")).toBeOnTheScreen();
 });
 
 test('a duplicate is edited independently of its original', async () => {
   const app = await launchStageList();
-  await press(`More for ${SAMPLE_NAME}`);
-  await press('Duplicate');
-  await press(`${SAMPLE_NAME} (copy)`);
+  await pressControl(`More for ${SAMPLE_NAME}`);
+  await pressControl('Duplicate');
+  await pressControl(`${SAMPLE_NAME} (copy)`);
   await typeOnKeypad('4');
   const stages = await app.services.stages.listStages();
   expect(stages.map(({ rows }) => rows[0]?.endDistance)).toEqual([5, 4]);
@@ -78,18 +78,18 @@ test('deleting the running stage leaves its run alone', async () => {
 
 test('Start now in the editor counts from zero on the dashboard', async () => {
   const app = await launchSampleEditor();
-  await press('Start stage');
-  await press('Start now');
-  await app.drive(100);
+  await pressControl('Start stage');
+  await pressControl('Start now');
+  await app.driveDistance(100);
   expect(getStageRun(app)?.start).toEqual({ clock: 'phone', timeMs: START_TIME.getTime() });
   expectCounters('0.10', '0.10');
 });
 
 test('a typed time arms the stage on the rally clock', async () => {
   const app = await launchStageList();
-  await press(`Start ${SAMPLE_NAME}`);
+  await pressControl(`Start ${SAMPLE_NAME}`);
   await typeOnKeypad('100230');
-  await press('Zero and arm');
+  await pressControl('Zero and arm');
   expect(getStageRun(app)?.start).toEqual({
     clock: 'rally',
     timeMs: START_TIME.getTime() + 150_000,
@@ -99,10 +99,10 @@ test('a typed time arms the stage on the rally clock', async () => {
 test('a running stage is kept if its replacement is cancelled', async () => {
   const app = await launchListWithRunningStage();
   const runId = getStageRun(app)?.id;
-  await press(`Start ${SAMPLE_NAME}`);
+  await pressControl(`Start ${SAMPLE_NAME}`);
   expect(screen.getByText('A stage is running')).toBeOnTheScreen();
-  await press('Continue');
-  await press('Cancel');
+  await pressControl('Continue');
+  await pressControl('Cancel');
   expect(getStageRun(app)?.id).toBe(runId);
 });
 
@@ -110,8 +110,8 @@ test('without location permission the start asks for it first', async () => {
   const app = await launchStageList();
   app.platform.location.settings.permission = 'denied';
   await act(app.services.location.refreshAccess);
-  await press(`Start ${SAMPLE_NAME}`);
+  await pressControl(`Start ${SAMPLE_NAME}`);
   expect(screen.queryByLabelText('Start now')).toBeNull();
-  await press('Allow location');
+  await pressControl('Allow location');
   expect(getControl('Start now')).toBeOnTheScreen();
 });

@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { getControl, openScreen, press } from '../support/app';
+import { getControl, openScreen, pressControl } from '../support/app';
 import { launchRecordingApp } from '../support/dashboard';
 import { launchBlankEditor, typeCells } from '../support/stageScreens';
 import { pressRow } from '../support/tripScreens';
@@ -8,15 +8,15 @@ import { pressRow } from '../support/tripScreens';
 async function launchShortStage() {
   const app = await launchBlankEditor();
   await typeCells('.2', '36', '.4', '72');
-  await press('Start stage');
-  await press('Start now');
+  await pressControl('Start stage');
+  await pressControl('Start now');
   return app;
 }
 
 /** On time to the speed change, and then behind by a steadily growing 10 s. */
 async function launchCompletedStage() {
   const app = await launchShortStage();
-  await app.cruise(420, 36);
+  await app.driveAtSpeed(420, 36);
   return app;
 }
 
@@ -27,7 +27,7 @@ async function openTripDetail() {
 
 async function openReview() {
   await openTripDetail();
-  await press('Review Stage 1');
+  await pressControl('Review Stage 1');
 }
 
 test('a trip without runs shows no list of stages', async () => {
@@ -72,7 +72,7 @@ test('editing the stage does not change its recorded run', async () => {
 
 test('a run without distance says that there is nothing to review', async () => {
   const app = await launchShortStage();
-  await app.park(3);
+  await app.parkCar(3);
   await openReview();
   expect(screen.getByText('Nothing to review')).toBeOnTheScreen();
 });

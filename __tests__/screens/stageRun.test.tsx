@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { getControl, launchApp, press, type RunningApp } from '../support/app';
+import { getControl, launchApp, pressControl, type RunningApp } from '../support/app';
 import {
   expectCounters,
   expectDeviation,
@@ -46,11 +46,11 @@ test('a car that follows the 31/29/17 table stays within 0.5 s, across partial r
   ]);
   const deviationsS = [];
   for (const speedKmh of [...Array(20).fill(31), ...Array(20).fill(29), ...Array(8).fill(17)]) {
-    await app.cruise(240, speedKmh);
-    await press('Reset partial');
-    await app.cruise(5, speedKmh);
-    await press('Confirm');
-    await app.cruise(5, speedKmh);
+    await app.driveAtSpeed(240, speedKmh);
+    await pressControl('Reset partial');
+    await app.driveAtSpeed(5, speedKmh);
+    await pressControl('Confirm');
+    await app.driveAtSpeed(5, speedKmh);
     deviationsS.push(Math.abs(getDeviationS()));
   }
   expect(Math.max(...deviationsS)).toBeLessThan(0.5);
@@ -59,7 +59,7 @@ test('a car that follows the 31/29/17 table stays within 0.5 s, across partial r
 
 test('arming zeroes both counters and shows a countdown', async () => {
   const app = await launchRecordingApp();
-  await app.drive(300);
+  await app.driveDistance(300);
   await startStage(app, SHORT_TABLE, 30_000);
   expectCounters('0.00', '0.00');
   expect(screen.getByTestId('stage-countdown')).toHaveTextContent('−0:30');
@@ -68,14 +68,14 @@ test('arming zeroes both counters and shows a countdown', async () => {
 test('time runs from the official instant when the car leaves late', async () => {
   const app = await launchApp();
   await startStage(app, SHORT_TABLE, 10_000);
-  await app.park(14);
-  await app.cruise(100, 36);
+  await app.parkCar(14);
+  await app.driveAtSpeed(100, 36);
   expectDeviation('Behind', '−4.0 s');
 });
 
 test('the current speed, the next speed and the distance to it replace the targets', async () => {
   const app = await launchStage();
-  await app.cruise(200, 36);
+  await app.driveAtSpeed(200, 36);
   expect(screen.getByTestId('stage-speed')).toHaveTextContent('36');
   expect(screen.getByTestId('stage-next-speed')).toHaveTextContent('72 km/h');
   expect(screen.getByTestId('stage-remaining')).toHaveTextContent('0.30 km');
@@ -84,8 +84,8 @@ test('the current speed, the next speed and the distance to it replace the targe
 
 test('the ± buttons correct Total too', async () => {
   const app = await launchStage();
-  await app.cruise(200, 36);
-  await press('Partial +0.01');
+  await app.driveAtSpeed(200, 36);
+  await pressControl('Partial +0.01');
   expectCounters('0.21', '0.21');
   expectDeviation('Ahead', '+1.0 s');
 });
@@ -97,39 +97,39 @@ test('Reset total is disabled', async () => {
 
 test('Reverse goes back across a speed change', async () => {
   const app = await launchStage();
-  await app.drive(600);
+  await app.driveDistance(600);
   await selectMode('Reverse');
-  await app.drive(200);
+  await app.driveDistance(200);
   expect(screen.getByTestId('stage-speed')).toHaveTextContent('36');
 });
 
 test('the stage survives a restart', async () => {
   const app = await launchStage();
-  await app.cruise(200, 36);
-  await app.restart();
-  await app.wait(3000);
+  await app.driveAtSpeed(200, 36);
+  await app.restartApp();
+  await app.advanceTime(3000);
   expectDeviation('Behind', '−3.0 s');
 });
 
 test('the result is the deviation at the last distance, which lies between two fixes', async () => {
   const app = await launchStage();
-  await app.cruise(1200, 54);
-  await app.park(20);
+  await app.driveAtSpeed(1200, 54);
+  await app.parkCar(20);
   expect(screen.getByText('+8.3 s · Ahead')).toBeOnTheScreen();
 });
 
 test('a correction back below the last distance resumes the stage', async () => {
   const app = await launchStage();
-  await app.drive(1100);
+  await app.driveDistance(1100);
   await setTotal('0.9');
-  await app.park(9);
+  await app.parkCar(9);
   expect(screen.queryByText('Stage complete')).toBeNull();
   expect(screen.getByTestId('stage-remaining')).toHaveTextContent('0.10 km');
 });
 
 test('ending the stage brings the target buttons back', async () => {
   const app = await launchStage();
-  await app.drive(1100);
-  await press('End stage');
+  await app.driveDistance(1100);
+  await pressControl('End stage');
   expect(screen.getByTestId('target-1')).toBeOnTheScreen();
 });

@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { launchApp, openScreen, press, settle } from '../support/app';
+import { launchApp, openScreen, pressControl, flushUpdates } from '../support/app';
 import { expectCounters, launchRecordingApp } from '../support/dashboard';
 import { finishTrip, launchTripsScreen, pressRow } from '../support/tripScreens';
 
@@ -19,7 +19,7 @@ test('acceptance 1: a fresh install shows 0.00 and an empty Trips list', async (
 test('the empty list leads to the dashboard', async () => {
   await launchApp();
   await openScreen('Trips');
-  await press('Go to dashboard');
+  await pressControl('Go to dashboard');
   expectCounters('0.00', '0.00');
 });
 
@@ -35,7 +35,7 @@ test('the open trip shows its status and live calibrated distance', async () => 
     settings: { isCalibrationEnabled: true, calibrationFactor: 1.05 },
   });
   await openScreen('Trips');
-  await app.drive(1000);
+  await app.driveDistance(1000);
   expect(screen.getByTestId('trip-row')).toHaveTextContent(/Recording.*1\.05 km/);
   expect(screen.getByText('1 trip · 1.05 km')).toBeOnTheScreen();
 });
@@ -52,14 +52,14 @@ test('the open trip offers no way to delete it', async () => {
 test('the swipe button deletes a trip after a confirmation', async () => {
   await launchTripsScreen();
   pressSwipeDelete();
-  await press('Delete');
+  await pressControl('Delete');
   expect(screen.getByText(EMPTY_TEXT)).toBeOnTheScreen();
 });
 
 test('a cancelled confirmation keeps the trip', async () => {
   const app = await launchTripsScreen();
   pressSwipeDelete();
-  await press('Cancel');
+  await pressControl('Cancel');
   expect(await app.services.trips.listTrips()).toHaveLength(1);
 });
 
@@ -68,8 +68,8 @@ test('a screen reader deletes a trip through an action', async () => {
   fireEvent(screen.getByTestId('trip-row'), 'accessibilityAction', {
     nativeEvent: { actionName: 'delete' },
   });
-  await settle();
-  await press('Delete');
+  await flushUpdates();
+  await pressControl('Delete');
   expect(screen.getByText(EMPTY_TEXT)).toBeOnTheScreen();
 });
 
@@ -77,28 +77,28 @@ test('a failed deletion is reported and keeps the row', async () => {
   const app = await launchTripsScreen();
   jest.spyOn(app.connection, 'run').mockRejectedValue(new Error('disk I/O error'));
   pressSwipeDelete();
-  await press('Delete');
+  await pressControl('Delete');
   expect(screen.getByText('That did not work')).toBeOnTheScreen();
   expect(screen.getByTestId('trip-row')).toBeOnTheScreen();
 });
 
 test('a list that failed to load can be retried', async () => {
   const app = await launchApp();
-  await press('Menu');
+  await pressControl('Menu');
   const getAll = jest
     .spyOn(app.connection, 'getAll')
     .mockRejectedValue(new Error('disk I/O error'));
-  await press('Trips');
+  await pressControl('Trips');
   getAll.mockRestore();
-  await press('Retry');
+  await pressControl('Retry');
   expect(screen.getByText(EMPTY_TEXT)).toBeOnTheScreen();
 });
 
 test('a trip that finished on a full disk is marked as not saved', async () => {
   const app = await launchRecordingApp();
   await app.fillDisk();
-  await app.drive(3000);
+  await app.driveDistance(3000);
   await finishTrip(app);
-  await press('Show trips');
+  await pressControl('Show trips');
   expect(screen.getByTestId('trip-row')).toHaveTextContent(/Not saved/);
 });

@@ -9,7 +9,7 @@ const GPX_OPTIONS: ExportOptions = {
   includesWaypoints: true,
 };
 
-async function launch(options?: DeviceOptions) {
+async function launchTripServices(options?: DeviceOptions) {
   const device = await createDevice(options);
   const services = await device.launchServices();
   const files = device.platform.exportFiles;
@@ -30,23 +30,23 @@ async function launch(options?: DeviceOptions) {
 
 describe.each(EXPORT_FORMAT_NAMES)('%s', (formatName) => {
   test('a pause and a gap each start a segment', async () => {
-    const { device, services, exportAndParse, startTrip } = await launch();
+    const { device, services, exportAndParse, startTrip } = await launchTripServices();
     const tripId = startTrip();
-    await device.drive(100);
+    await device.driveDistance(100);
     services.recording.pauseRecording();
     services.recording.startRecording();
-    await device.drive(100);
+    await device.driveDistance(100);
     await device.driveWithoutSignal(1000, 90);
-    await device.drive(100);
+    await device.driveDistance(100);
     expect((await exportAndParse(tripId, { formatName })).segments).toHaveLength(3);
   });
 
   test('a German export has decimal points', async () => {
-    const { device, services, exportAndParse, startTrip } = await launch({
+    const { device, services, exportAndParse, startTrip } = await launchTripServices({
       settings: { language: 'de' },
     });
     const tripId = startTrip();
-    await device.drive(250);
+    await device.driveDistance(250);
     services.instruments.addWaypoint();
     const { lat, lon, altM } = device.vehicle.createFix(0, 0);
     expect((await exportAndParse(tripId, { formatName })).waypoints).toMatchObject([
@@ -59,7 +59,7 @@ describe.each(EXPORT_FORMAT_NAMES)('%s', (formatName) => {
 });
 
 test('a long trip is read in pages and loses no point', async () => {
-  const { device, services, exportAndParse } = await launch();
+  const { device, services, exportAndParse } = await launchTripServices();
   const tripId = await addTrip(services, { fixCount: 2500 });
   const queries = spyOnTrackQueries(device);
   expect((await exportAndParse(tripId)).segments.flat()).toHaveLength(2500);
@@ -67,14 +67,14 @@ test('a long trip is read in pages and loses no point', async () => {
 });
 
 test('more waypoints than one page are all exported in order', async () => {
-  const { services, exportAndParse } = await launch();
+  const { services, exportAndParse } = await launchTripServices();
   const waypointTexts = Array.from({ length: 250 }, (_, index) => `Gate ${index}`);
   const tripId = await addTrip(services, { fixCount: 600, waypointTexts });
   expect((await exportAndParse(tripId)).waypoints.map(({ text }) => text)).toEqual(waypointTexts);
 });
 
 test('progress rises with each page to 1', async () => {
-  const { services } = await launch();
+  const { services } = await launchTripServices();
   const tripId = await addTrip(services, { fixCount: 2500 });
   const values: number[] = [];
   await services.exports.shareTrip(tripId, GPX_OPTIONS, {
@@ -84,24 +84,24 @@ test('progress rises with each page to 1', async () => {
 });
 
 test('an open trip with unsaved points is not exported without them', async () => {
-  const { device, services, startTrip } = await launch();
+  const { device, services, startTrip } = await launchTripServices();
   const tripId = startTrip();
   await device.emitFix();
   await device.fillDisk();
-  await device.drive(3000);
+  await device.driveDistance(3000);
   expect(await services.exports.shareTrip(tripId, GPX_OPTIONS)).toBe('unsaved');
 });
 
 test('a stored trip is exported while another cannot be saved', async () => {
-  const { device, services, startTrip } = await launch();
+  const { device, services, startTrip } = await launchTripServices();
   const tripId = await addTrip(services);
   startTrip();
   await device.fillDisk();
-  await device.drive(3000);
+  await device.driveDistance(3000);
   expect(await services.exports.shareTrip(tripId, GPX_OPTIONS)).toBe('shared');
 });
 
-type Launched = Awaited<ReturnType<typeof launch>>;
+type Launched = Awaited<ReturnType<typeof launchTripServices>>;
 
 function throwError(): never {
   throw new Error('Injected failure');
@@ -117,7 +117,7 @@ describe.each<[string, (launched: Launched) => unknown]>([
   ],
 ])('the failure %s', (failure, injectFailure) => {
   test('is named and leaves no file', async () => {
-    const launched = await launch();
+    const launched = await launchTripServices();
     const tripId = await addTrip(launched.services, { waypointTexts: ['Ford'] });
     await injectFailure(launched);
     expect(await launched.services.exports.shareTrip(tripId, GPX_OPTIONS)).toBe(failure);
@@ -126,7 +126,7 @@ describe.each<[string, (launched: Launched) => unknown]>([
 });
 
 test('a full disk leaves the trip untouched', async () => {
-  const { services, files, exportAndParse } = await launch();
+  const { services, files, exportAndParse } = await launchTripServices();
   const tripId = await addTrip(services, { waypointTexts: ['Ford'] });
   await exportAndParse(tripId);
   files.limitChunkCount(2);
@@ -137,7 +137,7 @@ test('a full disk leaves the trip untouched', async () => {
 });
 
 test('the next launch deletes old exports', async () => {
-  const { device, services, files, exportAndParse } = await launch();
+  const { device, services, files, exportAndParse } = await launchTripServices();
   await exportAndParse(await addTrip(services));
   await device.launchServices();
   expect(files.chunksByFileName.size).toBe(0);

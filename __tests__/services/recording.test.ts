@@ -9,8 +9,8 @@ async function launchServices() {
 
 describe('the first fix', () => {
   test('the step that leads to it is not counted', async () => {
-    const { services, cruise, driveWithoutSignal, emitFix, getTrip } = await launchServices();
-    await cruise(100);
+    const { services, driveAtSpeed, driveWithoutSignal, emitFix, getTrip } = await launchServices();
+    await driveAtSpeed(100);
     services.recording.startRecording();
     await driveWithoutSignal(25, 1);
     await emitFix(90);
@@ -18,25 +18,25 @@ describe('the first fix', () => {
   });
 
   test('drift from before Start is not counted', async () => {
-    const { services, vehicle, park, drive, getTrip } = await launchServices();
+    const { services, vehicle, parkCar, driveDistance, getTrip } = await launchServices();
     for (let second = 0; second < 15; second++) {
       vehicle.advance(1);
-      await park(1);
+      await parkCar(1);
     }
     services.recording.startRecording();
-    await drive(500);
+    await driveDistance(500);
     expect(getTrip().drivenM).toBeCloseTo(500);
   });
 
   test.each([40, 600])(
     'a cached fix that is %i s old adds no distance and no gap',
     async (ageS) => {
-      const { services, vehicle, driveWithoutSignal, park, getTrip } = await launchServices();
+      const { services, vehicle, driveWithoutSignal, parkCar, getTrip } = await launchServices();
       const cachedFix = vehicle.createFix(Date.now(), 20);
       await driveWithoutSignal(600, ageS);
       services.recording.startRecording();
       await services.recording.handleFixes([cachedFix]);
-      await park(3);
+      await parkCar(3);
       expect(getTrip()).toMatchObject({ drivenM: 0, maxSpeedMps: 0, gaps: [] });
     },
   );
@@ -60,27 +60,28 @@ test('a fix that arrives during a transaction is stored by the next one', async 
 describe('a calibration run', () => {
   async function launchCalibration() {
     const app = await launchServices();
-    await app.cruise(100, 72);
+    await app.driveAtSpeed(100, 72);
     return { ...app, getRun: () => app.services.stores.session.getState().calibrationRun! };
   }
 
   test('Start and Stop count from the taps when the car passes the marks at speed', async () => {
-    const { services, wait, driveWithoutSignal, cruise, getRun } = await launchCalibration();
-    await wait(100);
+    const { services, advanceTime, driveWithoutSignal, driveAtSpeed, getRun } =
+      await launchCalibration();
+    await advanceTime(100);
     services.recording.startCalibrationRun();
     await driveWithoutSignal(20, 0.9);
-    await cruise(1000, 72);
-    await wait(900);
+    await driveAtSpeed(1000, 72);
+    await advanceTime(900);
     services.recording.stopCalibrationRun();
     await driveWithoutSignal(20, 0.1);
-    await cruise(100, 72);
+    await driveAtSpeed(100, 72);
     expect(getRun().measuredM).toBeCloseTo(18 + 1000 + 18);
   });
 
   test('Stop without a current fix marks it incomplete', async () => {
-    const { services, cruise, driveWithoutSignal, getRun } = await launchCalibration();
+    const { services, driveAtSpeed, driveWithoutSignal, getRun } = await launchCalibration();
     services.recording.startCalibrationRun();
-    await cruise(1000, 72);
+    await driveAtSpeed(1000, 72);
     await driveWithoutSignal(150, 8);
     services.recording.stopCalibrationRun();
     expect(computeFactor(getRun(), 1050).status).toBe('signalLost');

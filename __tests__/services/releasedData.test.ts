@@ -35,10 +35,10 @@ describe('data stored by schema version 2', () => {
   });
 
   test('the open trip counts on from its typed total with its factor', async () => {
-    const { services, drive } = await launchWithReleasedData();
+    const { services, driveDistance } = await launchWithReleasedData();
     services.counters.setCountingMode('forward');
     services.recording.startRecording();
-    await drive(200);
+    await driveDistance(200);
     expect(services.stores.readings.getState().totalM).toBeCloseTo(1210);
   });
 

@@ -28,7 +28,7 @@ async function launchStage(stage = createStage(2)) {
     ...device,
     services,
     loadRun,
-    driveOnTime: (distanceM: number) => device.cruise(distanceM, 36),
+    driveOnTime: (distanceM: number) => device.driveAtSpeed(distanceM, 36),
     getDeviationS: () => services.stores.readings.getState().deviation!.timeS,
     setTotal(distanceM: number) {
       services.counters.captureTotal();
@@ -45,20 +45,20 @@ test('an official start follows a later change of the rally clock', async () => 
 });
 
 test('Set total in a tunnel is compared with the time of the tap', async () => {
-  const { driveOnTime, wait, setTotal, getDeviationS } = await launchStage();
+  const { driveOnTime, advanceTime, setTotal, getDeviationS } = await launchStage();
   await driveOnTime(100);
-  await wait(30_000);
+  await advanceTime(30_000);
   setTotal(400);
   expect(getDeviationS()).toBeCloseTo(0);
 });
 
 describe('the result', () => {
   test('Undo restores it', async () => {
-    const { services, driveOnTime, park, loadRun } = await launchStage(createStage(0.5));
+    const { services, driveOnTime, parkCar, loadRun } = await launchStage(createStage(0.5));
     await driveOnTime(505);
-    await park(40);
+    await parkCar(40);
     services.counters.nudge(-1);
-    await park(2);
+    await parkCar(2);
     services.counters.undoCorrection();
     expect((await loadRun()).resultS).toBeCloseTo(0);
   });
@@ -75,9 +75,9 @@ describe('the result', () => {
   });
 
   test('correcting a speed afterwards keeps the time of arrival', async () => {
-    const { services, driveOnTime, park, loadRun } = await launchStage(createStage(0.5, 63));
+    const { services, driveOnTime, parkCar, loadRun } = await launchStage(createStage(0.5, 63));
     await driveOnTime(520);
-    await park(20);
+    await parkCar(20);
     services.recording.updateRunningStage(createStage(0.5));
     expect((await loadRun()).resultS).toBeCloseTo(0);
   });
@@ -112,9 +112,9 @@ describe('the review of a car that is on time', () => {
   });
 
   test('standing at the end of an open-ended stage is not lateness', async () => {
-    const { driveOnTime, park, loadRun } = await launchStage(createStage(null));
+    const { driveOnTime, parkCar, loadRun } = await launchStage(createStage(null));
     await driveOnTime(500);
-    await park(60);
+    await parkCar(60);
     expect((await loadRun()).worstS).toBeCloseTo(0);
   });
 });

@@ -6,7 +6,7 @@ async function launchRecording(
   const device = await createDevice({ settings });
   const services = await device.launchServices();
   services.recording.startRecording();
-  await device.wait(0);
+  await device.advanceTime(0);
   return { ...device, services, playedTones: device.platform.state.playedTones };
 }
 
@@ -23,53 +23,53 @@ const STAGE = {
 const COUNTDOWN = [...Array(5).fill('countdown'), 'start'];
 
 test('the last five seconds before a start time sound', async () => {
-  const { services, wait, playedTones } = await launchRecording();
+  const { services, advanceTime, playedTones } = await launchRecording();
   services.instruments.setStartTime(Date.now() + 20_000);
-  await wait(30_000);
+  await advanceTime(30_000);
   expect(playedTones).toEqual(COUNTDOWN);
 });
 
 test('a stage and a start time at the same instant sound once', async () => {
-  const { services, wait, playedTones } = await launchRecording();
+  const { services, advanceTime, playedTones } = await launchRecording();
   services.instruments.setStartTime(Date.now() + 20_000);
   services.recording.startStage(STAGE, { clock: 'rally', timeMs: Date.now() + 20_000 });
-  await wait(30_000);
+  await advanceTime(30_000);
   expect(playedTones).toEqual(COUNTDOWN);
 });
 
 test('a cleared start time is silent', async () => {
-  const { services, wait, playedTones } = await launchRecording();
+  const { services, advanceTime, playedTones } = await launchRecording();
   services.instruments.setStartTime(Date.now() + 20_000);
   services.instruments.setStartTime(null);
-  await wait(30_000);
+  await advanceTime(30_000);
   expect(playedTones).toEqual([]);
 });
 
 test('a confirmed reset sounds', async () => {
-  const { services, wait, playedTones } = await launchRecording();
+  const { services, advanceTime, playedTones } = await launchRecording();
   services.counters.pressResetPartial();
-  await wait(500);
+  await advanceTime(500);
   services.counters.pressResetPartial();
   expect(playedTones).toEqual(['reset']);
 });
 
 test('a loss of signal sounds once', async () => {
-  const { cruise, wait, playedTones } = await launchRecording();
-  await cruise(200);
-  await wait(60_000);
+  const { driveAtSpeed, advanceTime, playedTones } = await launchRecording();
+  await driveAtSpeed(200);
+  await advanceTime(60_000);
   expect(playedTones).toEqual(['signalLost']);
 });
 
 test('alert tones are off by default', async () => {
-  const { cruise, wait, playedTones } = await launchRecording({});
-  await cruise(200);
-  await wait(60_000);
+  const { driveAtSpeed, advanceTime, playedTones } = await launchRecording({});
+  await driveAtSpeed(200);
+  await advanceTime(60_000);
   expect(playedTones).toEqual([]);
 });
 
 test('each speed change of a stage sounds', async () => {
-  const { services, drive, playedTones } = await launchRecording({});
+  const { services, driveDistance, playedTones } = await launchRecording({});
   services.recording.startStage(STAGE, { clock: 'phone', timeMs: Date.now() });
-  await drive(600);
+  await driveDistance(600);
   expect(playedTones).toEqual(['speedChange', 'speedChange']);
 });

@@ -2,16 +2,16 @@ import { addSampleTrips } from '../../dev/samples/sampleTrips';
 import { createDevice } from '../support/device';
 import { addTrip, countRows, spyOnTrackQueries } from '../support/trips';
 
-async function launch() {
+async function launchTripServices() {
   const device = await createDevice();
   return { device, services: await device.launchServices() };
 }
 
 test('start-up and a list of 1,000 trips read no track points', async () => {
-  const { device, services } = await launch();
+  const { device, services } = await launchTripServices();
   for (let index = 0; index < 999; index++) await addTrip(services, { fixCount: 2 });
   services.recording.startRecording();
-  await device.drive(100);
+  await device.driveDistance(100);
   services.dispose();
 
   const rowCounts = spyOnTrackQueries(device);
@@ -21,7 +21,7 @@ test('start-up and a list of 1,000 trips read no track points', async () => {
 });
 
 test('the summary of a long trip reads no points, and its drawings read 1,000', async () => {
-  const { device, services } = await launch();
+  const { device, services } = await launchTripServices();
   const tripId = await addTrip(services, { fixCount: 3500 });
   const rowCounts = spyOnTrackQueries(device);
   await services.trips.loadTripDetail(tripId);
@@ -30,7 +30,7 @@ test('the summary of a long trip reads no points, and its drawings read 1,000', 
 });
 
 test('deleting a trip removes its points and waypoints, and no others', async () => {
-  const { device, services } = await launch();
+  const { device, services } = await launchTripServices();
   await addTrip(services, { fixCount: 10, waypointTexts: ['Kept'] });
   await services.trips.deleteTrip(await addTrip(services, { waypointTexts: ['A', 'B'] }));
   expect(await countRows(device, 'track_points')).toBe(10);
@@ -38,36 +38,36 @@ test('deleting a trip removes its points and waypoints, and no others', async ()
 });
 
 test('the open trip cannot be deleted', async () => {
-  const { services } = await launch();
+  const { services } = await launchTripServices();
   services.recording.startRecording();
   const { id } = services.stores.session.getState().trip;
   await expect(services.trips.deleteTrip(id)).rejects.toThrow('is open');
 });
 
 test('the open trip keeps a new name as it records', async () => {
-  const { device, services } = await launch();
+  const { device, services } = await launchTripServices();
   services.recording.startRecording();
   await services.trips.renameTrip(services.stores.session.getState().trip.id, "Rob's; --");
-  await device.drive(100);
+  await device.driveDistance(100);
   expect(await services.trips.listTrips()).toMatchObject([{ name: "Rob's; --" }]);
 });
 
 test('a waypoint text of 201 characters is rejected', async () => {
-  const { services } = await launch();
+  const { services } = await launchTripServices();
   await expect(services.trips.setWaypointText('id', 'x'.repeat(201))).rejects.toThrow('201');
 });
 
 test('a waypoint keeps the text after a NUL character', async () => {
-  const { services } = await launch();
+  const { services } = await launchTripServices();
   const tripId = await addTrip(services, { waypointTexts: [''] });
   await services.trips.setWaypointText(`${tripId}-1`, 'keep\0 left');
   expect((await services.trips.loadTripDetail(tripId))?.waypoints[0]?.text).toBe('keep left');
 });
 
 test('sample trips leave the open trip alone', async () => {
-  const { device, services } = await launch();
+  const { device, services } = await launchTripServices();
   services.recording.startRecording();
-  await device.drive(100);
+  await device.driveDistance(100);
   const [openTrip] = await services.trips.listTrips();
   await addSampleTrips(services);
   const finishedTrip = expect.objectContaining({ status: 'finished' });
@@ -81,12 +81,12 @@ test('sample trips leave the open trip alone', async () => {
 
 describe('with a trip that finished on a full disk', () => {
   async function finishOnFullDisk() {
-    const { device, services } = await launch();
+    const { device, services } = await launchTripServices();
     const oldTripId = await addTrip(services, { fixCount: 1000 });
     services.recording.startRecording();
     await device.emitFix();
     await device.fillDisk();
-    await device.drive(3000);
+    await device.driveDistance(3000);
     return { device, services, oldTripId, tripId: await services.recording.finishTrip() };
   }
 
@@ -112,7 +112,7 @@ describe('with a trip that finished on a full disk', () => {
 });
 
 test('an open trip that was never stored is listed', async () => {
-  const { device, services } = await launch();
+  const { device, services } = await launchTripServices();
   jest.spyOn(device.connection, 'run').mockRejectedValue(new Error('database or disk is full'));
   services.recording.startRecording();
   expect(await services.trips.listTrips()).toMatchObject([{ status: 'recording' }]);

@@ -8,38 +8,38 @@ function wrapInAct<Arguments extends unknown[]>(action: (...args: Arguments) => 
 }
 
 /** Lets promises and zero-length timeouts run. */
-export async function settle() {
+export async function flushUpdates() {
   await act(() => jest.advanceTimersByTimeAsync(0));
 }
 
 /** Renders the whole app on an existing device. */
 export async function launchAppOn(device: Device) {
-  async function launch() {
+  async function launchProcess() {
     const services = await device.launchServices();
     render(<App services={services} />);
-    await settle();
+    await flushUpdates();
     return services;
   }
 
   const app = {
     ...device,
-    services: (await launch()) as Services,
-    wait: wrapInAct(device.wait),
+    services: (await launchProcess()) as Services,
+    advanceTime: wrapInAct(device.advanceTime),
     emitFix: wrapInAct(device.emitFix),
-    cruise: wrapInAct(device.cruise),
-    park: wrapInAct(device.park),
-    drive: wrapInAct(device.drive),
+    driveAtSpeed: wrapInAct(device.driveAtSpeed),
+    parkCar: wrapInAct(device.parkCar),
+    driveDistance: wrapInAct(device.driveDistance),
     driveWithoutSignal: wrapInAct(device.driveWithoutSignal),
 
     /** Ends the process with no chance to save, and launches the app again. */
-    async restart() {
+    async restartApp() {
       screen.unmount();
       app.services.dispose();
       // Clearing the timers also rewinds the fake clock.
       const nowMs = Date.now();
       jest.clearAllTimers();
       jest.setSystemTime(nowMs);
-      app.services = await launch();
+      app.services = await launchProcess();
     },
   };
   return app;
@@ -56,17 +56,17 @@ export function getControl(label: string | RegExp) {
   return screen.getAllByLabelText(label).at(-1)!;
 }
 
-export async function press(label: string | RegExp) {
+export async function pressControl(label: string | RegExp) {
   fireEvent.press(getControl(label));
-  await settle();
+  await flushUpdates();
 }
 
 export async function typeOnKeypad(text: string) {
   for (const key of text) fireEvent.press(screen.getAllByTestId(`key-${key}`).at(-1)!);
-  await settle();
+  await flushUpdates();
 }
 
 export async function openScreen(menuLabel: string) {
-  await press('Menu');
-  await press(menuLabel);
+  await pressControl('Menu');
+  await pressControl(menuLabel);
 }

@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { launchApp, press, settle, typeOnKeypad, type RunningApp } from './app';
+import { launchApp, pressControl, flushUpdates, typeOnKeypad, type RunningApp } from './app';
 import type { DeviceOptions } from './device';
 
 export function expectValue(name: string, expectedText: string | RegExp) {
@@ -14,15 +14,15 @@ export function expectCounters(expectedTotal: string, expectedPartial: string) {
 /** The app with a trip recording, parked at its first fix. */
 export async function launchRecordingApp(options?: DeviceOptions) {
   const app = await launchApp(options);
-  await press('Start');
+  await pressControl('Start');
   await app.emitFix();
   return app;
 }
 
 export async function pressAndConfirm(app: RunningApp, label: string) {
-  await press(label);
-  await app.wait(500);
-  await press('Confirm');
+  await pressControl(label);
+  await app.advanceTime(500);
+  await pressControl('Confirm');
 }
 
 export function expectDeviation(expectedStatus: string, expectedSeconds: string) {
@@ -32,24 +32,24 @@ export function expectDeviation(expectedStatus: string, expectedSeconds: string)
 
 export async function pressTile(name: string) {
   fireEvent.press(screen.getByTestId(`${name}-tile`));
-  await settle();
+  await flushUpdates();
 }
 
 export async function setTotal(text: string) {
   await pressTile('total');
   await typeOnKeypad(text);
-  await press('Set');
+  await pressControl('Set');
 }
 
 export async function selectMode(label: string) {
   await pressTile('total');
-  await press(label);
+  await pressControl(label);
 }
 
 export async function finishTrip() {
-  await press('Menu');
-  await press('Finish trip');
-  await press('Finish trip');
+  await pressControl('Menu');
+  await pressControl('Finish trip');
+  await pressControl('Finish trip');
 }
 
 /** Gives a size to every view that measures itself, which Jest does not do. */

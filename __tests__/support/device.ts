@@ -21,7 +21,7 @@ export async function createDevice({ settings, ...vehicleOptions }: DeviceOption
   if (settings) platform.state.storedItems.set('settings', JSON.stringify(settings));
   const vehicle = createVehicle(vehicleOptions);
 
-  async function wait(durationMs: number) {
+  async function advanceTime(durationMs: number) {
     await jest.advanceTimersByTimeAsync(durationMs);
   }
 
@@ -29,25 +29,25 @@ export async function createDevice({ settings, ...vehicleOptions }: DeviceOption
     await platform.location.emitFixes([
       vehicle.createFix(Date.now(), convertToMps(speedKmh, 'km')),
     ]);
-    await wait(0);
+    await advanceTime(0);
   }
 
   /** Covers `distanceM` at a steady speed with a fix every second, and is still moving after it. */
-  async function cruise(distanceM: number, speedKmh = 90) {
+  async function driveAtSpeed(distanceM: number, speedKmh = 90) {
     const speedMps = convertToMps(speedKmh, 'km');
     await emitFix(speedKmh);
     for (let remainingM = distanceM; remainingM > 1e-9; remainingM -= speedMps) {
       const stepM = Math.min(speedMps, remainingM);
-      await wait(Math.round((1000 * stepM) / speedMps));
+      await advanceTime(Math.round((1000 * stepM) / speedMps));
       vehicle.advance(stepM);
       await emitFix(speedKmh);
     }
   }
 
   /** Stands still with a fix every second. */
-  async function park(durationS: number) {
+  async function parkCar(durationS: number) {
     for (let secondIndex = 0; secondIndex < durationS; secondIndex++) {
-      await wait(1000);
+      await advanceTime(1000);
       await emitFix();
     }
   }
@@ -56,21 +56,21 @@ export async function createDevice({ settings, ...vehicleOptions }: DeviceOption
     platform,
     connection,
     vehicle,
-    wait,
+    advanceTime,
     emitFix,
-    cruise,
-    park,
+    driveAtSpeed,
+    parkCar,
 
     /** Covers exactly `distanceM` from a standstill to a standstill. */
-    async drive(distanceM: number, speedKmh = 90) {
-      await park(1);
-      await cruise(distanceM, speedKmh);
-      await park(1);
+    async driveDistance(distanceM: number, speedKmh = 90) {
+      await parkCar(1);
+      await driveAtSpeed(distanceM, speedKmh);
+      await parkCar(1);
     },
 
     /** Moves with no fixes, as in a tunnel. */
     async driveWithoutSignal(distanceM: number, durationS: number) {
-      await wait(durationS * 1000);
+      await advanceTime(durationS * 1000);
       vehicle.advance(distanceM);
     },
 

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { addSampleStage } from '../../dev/samples/sampleStage';
-import { launchApp, openScreen, press, typeOnKeypad, type RunningApp } from './app';
+import { launchApp, openScreen, pressControl, typeOnKeypad, type RunningApp } from './app';
 import type { DeviceOptions } from './device';
 
 export const SAMPLE_NAME = 'Fafe, stage 3';
@@ -15,14 +15,14 @@ export async function launchStageList(options?: DeviceOptions) {
 
 export async function launchSampleEditor() {
   const app = await launchStageList();
-  await press(SAMPLE_NAME);
+  await pressControl(SAMPLE_NAME);
   return app;
 }
 
 export async function launchBlankEditor(options?: DeviceOptions) {
   const app = await launchApp(options);
   await openScreen('Stages');
-  await press('New stage');
+  await pressControl('New stage');
   return app;
 }
 
@@ -30,7 +30,7 @@ export async function launchBlankEditor(options?: DeviceOptions) {
 export async function typeCells(...cellTexts: string[]) {
   for (const cellText of cellTexts) {
     await typeOnKeypad(cellText);
-    await press('Next');
+    await pressControl('Next');
   }
 }
 

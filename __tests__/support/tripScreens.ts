@@ -1,12 +1,12 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import type { TripPlan } from '../../dev/samples/simulatedTrip';
-import { launchApp, openScreen, press, settle, type RunningApp } from './app';
+import { launchApp, openScreen, pressControl, flushUpdates, type RunningApp } from './app';
 import type { DeviceOptions } from './device';
 import { addTrip } from './trips';
 
 export async function pressRow(testId: 'trip-row' | 'waypoint-row', rowIndex = 0) {
   fireEvent.press(screen.getAllByTestId(testId)[rowIndex]!);
-  await settle();
+  await flushUpdates();
 }
 
 /** The app on the Trips screen, with one stored trip. */
@@ -25,13 +25,13 @@ export async function launchTripDetail(plan?: Partial<TripPlan>, options?: Devic
 
 /** Finishes the recording trip on the dashboard, which opens Trip detail. */
 export async function finishTrip(app: RunningApp) {
-  await press('Pause');
-  await press(/^Finish/);
-  await press(/^Finish/);
-  await app.wait(0);
+  await pressControl('Pause');
+  await pressControl(/^Finish/);
+  await pressControl(/^Finish/);
+  await app.advanceTime(0);
 }
 
 export async function saveText(inputLabel: string, text: string) {
   fireEvent.changeText(screen.getByLabelText(inputLabel), text);
-  await press('Save');
+  await pressControl('Save');
 }

@@ -20,7 +20,7 @@ export function BackgroundAccessDialog(): ReactElement | null {
   const hasStage = useAppStore('session', ({ trip }) => trip.stageRun !== null);
   if (!isMeasuringNow || hasStage || hasSeenExplanation || !canAsk) return null;
 
-  const close = (): void => settings.update({ hasSeenBackgroundExplanation: true });
+  const closeDialog = (): void => settings.update({ hasSeenBackgroundExplanation: true });
   return (
     <ConfirmDialog
       title={t('location.background.dialog.title')}
@@ -28,10 +28,10 @@ export function BackgroundAccessDialog(): ReactElement | null {
       confirmLabel={t('location.allow')}
       cancelLabel={t('location.background.dialog.decline')}
       onConfirm={() => {
-        close();
+        closeDialog();
         location.requestBackgroundAccess().catch(reportError);
       }}
-      onCancel={close}
+      onCancel={closeDialog}
     />
   );
 }

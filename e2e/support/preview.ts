@@ -23,14 +23,14 @@ export function createPreview(page: Page, language: Language = 'en') {
   const i18n = createI18n(language);
 
   /** Runs timers in small steps, so that SQLite's worker and React keep up. */
-  async function wait(durationMs: number) {
+  async function advanceTime(durationMs: number) {
     for (let remainingMs = durationMs; remainingMs > 0; remainingMs -= 5000) {
       await page.clock.runFor(Math.min(remainingMs, 5000));
     }
   }
 
   /** Lets layout, queries and the animation frames that follow them finish. */
-  async function settle() {
+  async function flushUpdates() {
     for (let round = 0; round < 3; round++) {
       await page.evaluate(() => etapaDev.services.database.read(async () => undefined));
       await page.clock.runFor(20);
@@ -42,27 +42,27 @@ export function createPreview(page: Page, language: Language = 'en') {
     await page.addStyleTag({ content: '[data-testid="dev-panel"] { visibility: hidden; }' });
     await expect(page.getByRole('button').first()).toBeVisible({ timeout: BUNDLE_TIMEOUT_MS });
     await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 1000);
-    await settle();
+    await flushUpdates();
   }
 
   /** The visible control with this label. In an open dialog, the dialog's own comes first. */
   const getControl = (label: string | RegExp) =>
     page.getByLabel(label, { exact: true }).filter({ visible: true }).last();
 
-  async function press(label: string | RegExp) {
+  async function pressControl(label: string | RegExp) {
     await getControl(label).click();
-    await settle();
+    await flushUpdates();
   }
 
   return {
     page,
     t: i18n.t,
-    wait,
-    settle,
+    advanceTime,
+    flushUpdates,
     getControl,
-    press,
+    pressControl,
 
-    async open({ settings, isFirstLaunch = false }: OpenOptions = {}) {
+    async openApp({ settings, isFirstLaunch = false }: OpenOptions = {}) {
       await page.clock.install({ time: START_TIME });
       await page.addInitScript(
         (items) => {
@@ -80,8 +80,8 @@ export function createPreview(page: Page, language: Language = 'en') {
     },
 
     /** Ends the app without warning and launches it again. */
-    async restart() {
-      await settle();
+    async restartApp() {
+      await flushUpdates();
       await page.clock.resume();
       await page.reload();
       await waitUntilReady();
@@ -90,23 +90,23 @@ export function createPreview(page: Page, language: Language = 'en') {
 
     async pressTile(testId: string) {
       await page.getByTestId(testId).click();
-      await settle();
+      await flushUpdates();
     },
 
     async openScreen(name: 'trips' | 'stages' | 'calibration' | 'settings') {
-      await press(i18n.t('dashboard.menu'));
-      await press(i18n.t(`common.screen.${name}`));
+      await pressControl(i18n.t('dashboard.menu'));
+      await pressControl(i18n.t(`common.screen.${name}`));
     },
 
     async typeOnKeypad(text: string) {
       for (const key of text) {
         await page.getByTestId(`key-${key}`).filter({ visible: true }).last().click();
       }
-      await settle();
+      await flushUpdates();
     },
 
     /** Starts the car on exactly `distanceM`. It moves as the test waits. */
-    async depart(distanceM: number, speedKmh: number) {
+    async startDriving(distanceM: number, speedKmh: number) {
       await page.evaluate(
         (route) => {
           etapaDev.simulator.store.setState({ speedKmh: route.speedKmh });
@@ -117,11 +117,11 @@ export function createPreview(page: Page, language: Language = 'en') {
     },
 
     /** Covers exactly `distanceM` from a standstill to a standstill. */
-    async drive(distanceM: number, speedKmh = 90) {
-      await wait(1000);
-      await this.depart(distanceM, speedKmh);
-      await wait(Math.ceil((3.6 * distanceM) / speedKmh + 2) * 1000);
-      await settle();
+    async driveDistance(distanceM: number, speedKmh = 90) {
+      await advanceTime(1000);
+      await this.startDriving(distanceM, speedKmh);
+      await advanceTime(Math.ceil((3.6 * distanceM) / speedKmh + 2) * 1000);
+      await flushUpdates();
     },
 
     /** Clicks a button of the dev panel. */
@@ -131,7 +131,7 @@ export function createPreview(page: Page, language: Language = 'en') {
       await page.getByTestId('dev-panel').getByLabel(label, { exact: true }).dispatchEvent('click');
       await expect(page.getByText(/^Adding /)).toHaveCount(0, { timeout: BUNDLE_TIMEOUT_MS });
       await tab.dispatchEvent('click');
-      await settle();
+      await flushUpdates();
     },
   };
 }

@@ -13,7 +13,7 @@ const LARGE_FONT_SCALE = 1.3;
 const SCREENSHOT_DIRECTORY = process.env.SCREENSHOT_DIRECTORY;
 
 /** Audits the present state at every window size, and captures it if SCREENSHOT_DIRECTORY is set. */
-export type Inspect = (stateName: string, options?: { isPhoneOnly: boolean }) => Promise<void>;
+export type InspectState = (stateName: string, options?: { isPhoneOnly: boolean }) => Promise<void>;
 
 async function resizeWindow(preview: Preview, { width, height, insets }: (typeof WINDOWS)[number]) {
   const session = await preview.page.context().newCDPSession(preview.page);
@@ -21,7 +21,7 @@ async function resizeWindow(preview: Preview, { width, height, insets }: (typeof
   await preview.page.setViewportSize({ width, height });
   // The safe-area provider learns of new insets from a CSS transition of 50 ms.
   await preview.page.waitForTimeout(120);
-  await preview.settle();
+  await preview.flushUpdates();
   return session;
 }
 
@@ -36,7 +36,7 @@ async function setFontScale(page: Page, fontScale: number) {
   }, fontScale);
 }
 
-function createInspector(preview: Preview, language: Language, scalesFonts: boolean): Inspect {
+function createInspector(preview: Preview, language: Language, scalesFonts: boolean): InspectState {
   const { page } = preview;
   const setTheme = (theme: (typeof THEME_NAMES)[number]) =>
     page.evaluate((name) => etapaDev.services.settings.update({ theme: name }), theme);
@@ -57,7 +57,7 @@ function createInspector(preview: Preview, language: Language, scalesFonts: bool
 
       if (scalesFonts && window === WINDOWS[0]) {
         await setFontScale(page, LARGE_FONT_SCALE);
-        await preview.settle();
+        await preview.flushUpdates();
         if (SCREENSHOT_DIRECTORY) {
           await page.screenshot({ path: `${SCREENSHOT_DIRECTORY}/${name}-large-text.png` });
         }
@@ -69,10 +69,10 @@ function createInspector(preview: Preview, language: Language, scalesFonts: bool
   };
 }
 
-/** Declares one test per language. `visitStates` calls `inspect` in each state that it reaches. */
+/** Declares one test per language. `visitStates` calls `inspectState` in each state that it reaches. */
 export function defineTour(
   title: string,
-  visitStates: (preview: Preview, inspect: Inspect) => Promise<void>,
+  visitStates: (preview: Preview, inspectState: InspectState) => Promise<void>,
   { scalesFonts = true } = {},
 ) {
   for (const language of LANGUAGES) {

@@ -1,50 +1,50 @@
 import { defineTour } from '../support/tour';
 
-defineTour('The dashboard’s dialogs', async (preview, inspect) => {
-  const { page, t, press, wait } = preview;
-  await preview.open();
-  await press(t('dashboard.start'));
-  await preview.drive(1280, 200);
+defineTour('The dashboard’s dialogs', async (preview, inspectState) => {
+  const { page, t, pressControl, advanceTime } = preview;
+  await preview.openApp();
+  await pressControl(t('dashboard.start'));
+  await preview.driveDistance(1280, 200);
 
-  await press(t('dashboard.menu'));
-  await inspect('menu');
-  await press(t('common.tile.startTime'));
+  await pressControl(t('dashboard.menu'));
+  await inspectState('menu');
+  await pressControl(t('common.tile.startTime'));
   await preview.typeOnKeypad('29');
-  await inspect('start-time-invalid');
-  await press(t('common.timeDialog.nextMinute'));
-  await press(t('dashboard.set'));
+  await inspectState('start-time-invalid');
+  await pressControl(t('common.timeDialog.nextMinute'));
+  await pressControl(t('dashboard.set'));
   await preview.pressTile('start-time-tile');
-  await inspect('start-time');
-  await press(t('common.cancel'));
+  await inspectState('start-time');
+  await pressControl(t('common.cancel'));
 
   await preview.pressTile('total-tile');
-  await inspect('set-total');
-  await press(t('common.cancel'));
+  await inspectState('set-total');
+  await pressControl(t('common.cancel'));
 
   await page.getByTestId('target-2').hover();
   await page.mouse.down();
-  await wait(700);
+  await advanceTime(700);
   await page.mouse.up();
   await preview.typeOnKeypad('0');
-  await inspect('target-speed-invalid');
-  await press(t('common.cancel'));
+  await inspectState('target-speed-invalid');
+  await pressControl(t('common.cancel'));
 
-  await press(t('dashboard.resetTotal.label'));
-  await wait(400);
-  await press(t('dashboard.confirm'));
-  await inspect('reset-total');
-  await press(t('common.cancel'));
+  await pressControl(t('dashboard.resetTotal.label'));
+  await advanceTime(400);
+  await pressControl(t('dashboard.confirm'));
+  await inspectState('reset-total');
+  await pressControl(t('common.cancel'));
 
-  await press(t('dashboard.pause'));
-  await press(t('dashboard.finish.short'));
-  await inspect('finish-trip');
+  await pressControl(t('dashboard.pause'));
+  await pressControl(t('dashboard.finish.short'));
+  await inspectState('finish-trip');
 });
 
 defineTour(
   'The dashboard during a stage',
-  async (preview, inspect) => {
-    const { page, t, press, wait } = preview;
-    await preview.open();
+  async (preview, inspectState) => {
+    const { page, t, pressControl, advanceTime } = preview;
+    await preview.openApp();
     await page.evaluate(() => {
       const rows = [
         { endDistance: 0.5, speed: 45.5, pauseS: 0 },
@@ -55,19 +55,19 @@ defineTour(
         { clock: 'rally', timeMs: Date.now() + 12_000 },
       );
     });
-    await inspect('stage-armed');
-    await wait(11_000);
-    await preview.depart(900, 46);
-    await wait(20_000);
-    await inspect('stage-running');
-    await wait(30_000);
-    await inspect('stage-last-section');
-    await press(t('dashboard.menu'));
-    await press(t('dashboard.stage.endLabel'));
-    await inspect('stage-end-dialog');
-    await press(t('common.cancel'));
-    await wait(25_000);
-    await inspect('stage-complete');
+    await inspectState('stage-armed');
+    await advanceTime(11_000);
+    await preview.startDriving(900, 46);
+    await advanceTime(20_000);
+    await inspectState('stage-running');
+    await advanceTime(30_000);
+    await inspectState('stage-last-section');
+    await pressControl(t('dashboard.menu'));
+    await pressControl(t('dashboard.stage.endLabel'));
+    await inspectState('stage-end-dialog');
+    await pressControl(t('common.cancel'));
+    await advanceTime(25_000);
+    await inspectState('stage-complete');
   },
   { scalesFonts: false },
 );

@@ -14,52 +14,52 @@ async function changeAccess(preview: Preview, changes: Partial<FakeLocationSetti
     Object.assign(etapaDev.location.settings, { isLocationEnabled: true }, settings);
     await etapaDev.services.location.refreshAccess();
   }, changes);
-  await preview.settle();
+  await preview.flushUpdates();
 }
 
-defineTour('The permission screen', async (preview, inspect) => {
-  await preview.open({ isFirstLaunch: true });
-  await inspect('permission-request');
+defineTour('The permission screen', async (preview, inspectState) => {
+  await preview.openApp({ isFirstLaunch: true });
+  await inspectState('permission-request');
   for (const [problem, settings] of Object.entries(PROBLEM_SETTINGS)) {
     await changeAccess(preview, settings);
-    await inspect(`permission-${problem}`);
+    await inspectState(`permission-${problem}`);
   }
 });
 
-defineTour('The background explanation', async (preview, inspect) => {
-  await preview.open();
+defineTour('The background explanation', async (preview, inspectState) => {
+  await preview.openApp();
   await changeAccess(preview, { backgroundPermission: 'undetermined' });
-  await preview.press(preview.t('dashboard.start'));
-  await inspect('background-dialog');
+  await preview.pressControl(preview.t('dashboard.start'));
+  await inspectState('background-dialog');
 });
 
 defineTour(
   'The dashboard with a location problem',
-  async (preview, inspect) => {
-    await preview.open({ settings: { hasSeenBackgroundExplanation: true } });
+  async (preview, inspectState) => {
+    await preview.openApp({ settings: { hasSeenBackgroundExplanation: true } });
     for (const [problem, settings] of Object.entries(PROBLEM_SETTINGS)) {
       await changeAccess(preview, settings);
-      await inspect(`notice-${problem}`);
+      await inspectState(`notice-${problem}`);
     }
 
     await changeAccess(preview, { backgroundPermission: 'denied' });
-    await preview.press(preview.t('dashboard.start'));
-    await preview.drive(300);
-    await inspect('notice-background');
+    await preview.pressControl(preview.t('dashboard.start'));
+    await preview.driveDistance(300);
+    await inspectState('notice-background');
     await changeAccess(preview, { permission: 'denied' });
-    await inspect('notice-revoked');
+    await inspectState('notice-revoked');
   },
   { scalesFonts: false },
 );
 
-defineTour('The background row in Settings', async (preview, inspect) => {
-  await preview.open();
+defineTour('The background row in Settings', async (preview, inspectState) => {
+  await preview.openApp();
   await changeAccess(preview, { backgroundPermission: 'blocked' });
   await preview.openScreen('settings');
-  await inspect('background-row');
+  await inspectState('background-row');
   // Each change between the tablet and phone layouts resets the scroll offset.
   await preview
     .getControl(preview.t('location.openSettings'))
     .evaluate((button) => button.scrollIntoView({ block: 'center' }));
-  await inspect('background-row-scrolled', { isPhoneOnly: true });
+  await inspectState('background-row-scrolled', { isPhoneOnly: true });
 });

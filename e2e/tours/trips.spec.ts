@@ -5,9 +5,9 @@ import { defineTour } from '../support/tour';
 
 const LONG_TEXT = 'Deep ruts after the bridge, keep right of the wall. '.repeat(4).slice(0, 200);
 
-async function openRow({ page, settle }: Preview, testId: string, rowIndex: number) {
+async function openRow({ page, flushUpdates }: Preview, testId: string, rowIndex: number) {
   await page.getByTestId(testId).filter({ visible: true }).nth(rowIndex).click();
-  await settle();
+  await flushUpdates();
 }
 
 async function swipeRow(preview: Preview, name: string) {
@@ -17,18 +17,18 @@ async function swipeRow(preview: Preview, name: string) {
   await page.mouse.down();
   await page.mouse.move(250, y, { steps: 10 });
   await page.mouse.up();
-  await preview.wait(1000);
-  await preview.settle();
+  await preview.advanceTime(1000);
+  await preview.flushUpdates();
 }
 
-defineTour('The trips list', async (preview, inspect) => {
-  const { page, t, press } = preview;
-  await preview.open();
+defineTour('The trips list', async (preview, inspectState) => {
+  const { page, t, pressControl } = preview;
+  await preview.openApp();
   await preview.openScreen('trips');
-  await inspect('trips-empty');
+  await inspectState('trips-empty');
 
-  await press(t('common.goToDashboard'));
-  await press(t('dashboard.start'));
+  await pressControl(t('common.goToDashboard'));
+  await pressControl(t('dashboard.start'));
   await page.evaluate(() =>
     etapaDev.services.recording.startStage(
       {
@@ -40,64 +40,64 @@ defineTour('The trips list', async (preview, inspect) => {
       { clock: 'phone', timeMs: Date.now() },
     ),
   );
-  await preview.drive(600);
+  await preview.driveDistance(600);
   await preview.pressDevControl('Add trips');
   await preview.openScreen('trips');
-  await inspect('trips');
+  await inspectState('trips');
   await openRow(preview, 'trip-row', 0);
-  await inspect('trip-open');
+  await inspectState('trip-open');
 });
 
-defineTour('Trip detail', async (preview, inspect) => {
-  const { page, t, press } = preview;
-  await preview.open();
+defineTour('Trip detail', async (preview, inspectState) => {
+  const { page, t, pressControl } = preview;
+  await preview.openApp();
   await preview.pressDevControl('Add trips');
   await preview.openScreen('trips');
   await openRow(preview, 'trip-row', 0);
-  await inspect('trip-detail');
+  await inspectState('trip-detail');
 
   await openRow(preview, 'waypoint-row', 0);
-  await press(t('trips.waypoint.editText'));
+  await pressControl(t('trips.waypoint.editText'));
   await page.getByRole('textbox').fill(LONG_TEXT);
-  await press(t('common.save'));
-  await press(t('trips.profile.speed'));
-  await press(t('common.rename'));
+  await pressControl(t('common.save'));
+  await pressControl(t('trips.profile.speed'));
+  await pressControl(t('common.rename'));
   await page.getByRole('textbox').fill(LONG_TEXT.slice(0, 80));
-  await inspect('text-dialog');
-  await press(t('common.save'));
+  await inspectState('text-dialog');
+  await pressControl(t('common.save'));
   await page.evaluate(() =>
     etapaDev.services.settings.update({ unit: 'mi', coordinateFormat: 'DMS' }),
   );
-  await inspect('trip-long-text');
+  await inspectState('trip-long-text');
   await openRow(preview, 'waypoint-row', 0);
-  await inspect('waypoint');
-  await press(t('common.delete'));
-  await inspect('waypoint-delete');
-  await press(t('common.cancel'));
-  await press(t('common.close'));
-  await press(t('trips.delete.label'));
-  await inspect('trip-delete');
-  await press(t('common.cancel'));
+  await inspectState('waypoint');
+  await pressControl(t('common.delete'));
+  await inspectState('waypoint-delete');
+  await pressControl(t('common.cancel'));
+  await pressControl(t('common.close'));
+  await pressControl(t('trips.delete.label'));
+  await inspectState('trip-delete');
+  await pressControl(t('common.cancel'));
 
-  await press(t('trips.export.label'));
-  await inspect('export');
+  await pressControl(t('trips.export.label'));
+  await inspectState('export');
   await page.evaluate(() => {
     etapaDev.services.exports.shareTrip = async () => 'storageFull';
   });
-  await press(t('trips.export.share'));
-  await inspect('export-failed');
+  await pressControl(t('trips.export.share'));
+  await inspectState('export-failed');
   await page.evaluate(() => {
     etapaDev.services.exports.shareTrip = (_tripId, _options, monitor) =>
       new Promise(() => monitor?.onProgress?.(0.42));
   });
-  await press(t('trips.export.share'));
-  await inspect('export-progress');
+  await pressControl(t('trips.export.share'));
+  await inspectState('export-progress');
 });
 
 // The layout audit does not apply: a swiped row is partly off screen, and a resize closes it.
 defineTour('A swiped row', async (preview) => {
   const { page, t } = preview;
-  await preview.open();
+  await preview.openApp();
   await preview.pressDevControl('Add trips');
   await preview.openScreen('trips');
   await swipeRow(preview, 'Fafe regularity');
@@ -113,11 +113,11 @@ defineTour('A swiped row', async (preview) => {
   }
 });
 
-defineTour('An unsaved trip', async (preview, inspect) => {
-  const { page, t, press } = preview;
-  await preview.open();
-  await press(t('dashboard.start'));
-  await preview.drive(300);
+defineTour('An unsaved trip', async (preview, inspectState) => {
+  const { page, t, pressControl } = preview;
+  await preview.openApp();
+  await pressControl(t('dashboard.start'));
+  await preview.driveDistance(300);
   await page.evaluate(() => {
     const { database, platform } = etapaDev.services;
     // The failed writes are expected, and a console error would fail the tour.
@@ -126,50 +126,50 @@ defineTour('An unsaved trip', async (preview, inspect) => {
   });
   await page.evaluate(() => etapaDev.services.recording.finishTrip());
   await preview.openScreen('trips');
-  await inspect('trips-unsaved');
+  await inspectState('trips-unsaved');
   await openRow(preview, 'trip-row', 0);
-  await inspect('trip-unsaved');
+  await inspectState('trip-unsaved');
 });
 
-defineTour('A trip with little data', async (preview, inspect) => {
-  const { page, t, press } = preview;
-  await preview.open();
+defineTour('A trip with little data', async (preview, inspectState) => {
+  const { page, t, pressControl } = preview;
+  await preview.openApp();
   await page.evaluate(() => etapaDev.simulator.store.setState({ signal: 'none' }));
-  await press(t('dashboard.start'));
+  await pressControl(t('dashboard.start'));
   await preview.openScreen('trips');
   await openRow(preview, 'trip-row', 0);
-  await inspect('trip-no-points');
+  await inspectState('trip-no-points');
 
-  await press(t('common.back'));
+  await pressControl(t('common.back'));
   await page.evaluate(() =>
     etapaDev.simulator.store.setState({ signal: 'good', motion: 'parked' }),
   );
-  await preview.wait(1000);
+  await preview.advanceTime(1000);
   await openRow(preview, 'trip-row', 0);
-  await inspect('trip-one-point');
+  await inspectState('trip-one-point');
 });
 
 test('a swipe reveals Delete, which removes the trip after a confirmation', async ({ page }) => {
   const preview = createPreview(page);
-  await preview.open();
+  await preview.openApp();
   await preview.pressDevControl('Add trips');
   await preview.openScreen('trips');
   await swipeRow(preview, 'Fafe regularity');
   await page.getByTestId('swipe-delete').nth(1).click();
-  await preview.press('Delete');
+  await preview.pressControl('Delete');
   await expect(page.getByTestId('trip-row')).toHaveText([/Serra da Cabreira/, /Alvão trails/]);
 });
 
 test('the preview downloads an export', async ({ page }) => {
   const preview = createPreview(page);
-  await preview.open();
+  await preview.openApp();
   await preview.pressDevControl('Add trips');
   await preview.openScreen('trips');
   await openRow(preview, 'trip-row', 0);
-  await preview.press('Export');
+  await preview.pressControl('Export');
   const [download] = await Promise.all([
     page.waitForEvent('download'),
-    preview.press('Share file'),
+    preview.pressControl('Share file'),
   ]);
   expect(download.suggestedFilename()).toBe('Serra da Cabreira.gpx');
   expect((await readFile(await download.path(), 'utf8')).match(/<wpt /g)).toHaveLength(3);

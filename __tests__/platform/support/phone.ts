@@ -67,9 +67,9 @@ export async function createPhone() {
     return { remove: () => appStateListeners.delete(listener) };
   });
 
-  const wait = (durationMs: number) => jest.advanceTimersByTimeAsync(durationMs);
+  const advanceTime = (durationMs: number) => jest.advanceTimersByTimeAsync(durationMs);
   /** Lets a sequence of native calls finish. */
-  const settle = () => wait(10 * NATIVE_LATENCY_MS);
+  const flushUpdates = () => advanceTime(10 * NATIVE_LATENCY_MS);
 
   function changeAppState(state: AppStateStatus) {
     AppState.currentState = state;
@@ -87,10 +87,10 @@ export async function createPhone() {
   });
 
   /** Drives SPEED_MPS for each second. The task receives the fixes in batches of `batchSize`. */
-  async function drive(durationS: number, batchSize = 1) {
+  async function driveSeconds(durationS: number, batchSize = 1) {
     const queuedFixes: Fix[] = [];
     for (let elapsedS = 1; elapsedS <= durationS; elapsedS++) {
-      await wait(1000);
+      await advanceTime(1000);
       vehicle.advance(SPEED_MPS);
       if (!nativeState.isLocationEnabled) continue;
       const fix = createFix();
@@ -104,7 +104,7 @@ export async function createPhone() {
         void runTask(createBatch(queuedFixes.splice(0)));
       }
     }
-    await settle();
+    await flushUpdates();
   }
 
   /** Ends the previous process with no chance to save, and runs what index.ts runs. */
@@ -119,20 +119,20 @@ export async function createPhone() {
   return {
     connection,
     loggedErrors,
-    wait,
-    settle,
-    drive,
+    advanceTime,
+    flushUpdates,
+    driveSeconds,
     runTask,
     createProcess,
     changeAppState,
     createTaskData: () => createBatch([createFix()]),
     async setAppState(state: AppStateStatus) {
       changeAppState(state);
-      await settle();
+      await flushUpdates();
     },
     async launch(appState?: AppStateStatus) {
       const services = createProcess(appState);
-      await Promise.all([services.start(), settle()]);
+      await Promise.all([services.start(), flushUpdates()]);
       return services;
     },
     listRunningSources: () => [
@@ -150,6 +150,6 @@ export type Phone = Awaited<ReturnType<typeof createPhone>>;
 export async function startRecording(phone: Phone) {
   const services = await phone.launch();
   services.recording.startRecording();
-  await phone.drive(1);
+  await phone.driveSeconds(1);
   return { services, getTrip: () => services.stores.session.getState().trip };
 }

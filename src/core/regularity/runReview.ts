@@ -43,8 +43,9 @@ function computeMeanMagnitudeS(startS: number, endS: number): number {
 /** The fraction of a straight line from `startS` to `endS` that is within the tolerance. */
 function computeFractionWithinTolerance(startS: number, endS: number): number {
   if (startS === endS) return Math.abs(startS) <= TOLERANCE_S ? 1 : 0;
-  const clamp = (valueS: number): number => Math.max(-TOLERANCE_S, Math.min(TOLERANCE_S, valueS));
-  return (clamp(endS) - clamp(startS)) / (endS - startS);
+  const clampToTolerance = (valueS: number): number =>
+    Math.max(-TOLERANCE_S, Math.min(TOLERANCE_S, valueS));
+  return (clampToTolerance(endS) - clampToTolerance(startS)) / (endS - startS);
 }
 
 /** Interpolates between `samples`, which are in order of distance. Null if they span none. */

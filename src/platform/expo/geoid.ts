@@ -5,7 +5,7 @@ import encodedRows from './geoidGrid.json';
 const LAST_ROW_INDEX = 180;
 const LAST_COLUMN_INDEX = 360;
 
-function interpolate(start: number, end: number, fraction: number): number {
+function interpolateValue(start: number, end: number, fraction: number): number {
   return start + (end - start) * fraction;
 }
 
@@ -16,13 +16,13 @@ function getRowHeightM(rowIndex: number, lon: number): number {
     bytes.charCodeAt(columnIndex),
     bytes.charCodeAt(columnIndex + 1),
   );
-  return interpolate(westM, eastM, lon + 180 - columnIndex);
+  return interpolateValue(westM, eastM, lon + 180 - columnIndex);
 }
 
 /** The height of sea level above the WGS84 ellipsoid. */
 export function getGeoidHeightM({ lat, lon }: Position): number {
   const rowIndex = Math.min(Math.floor(lat + 90), LAST_ROW_INDEX - 1);
-  return interpolate(
+  return interpolateValue(
     getRowHeightM(rowIndex, lon),
     getRowHeightM(rowIndex + 1, lon),
     lat + 90 - rowIndex,
