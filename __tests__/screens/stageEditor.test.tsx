@@ -4,6 +4,7 @@ import {
   expectRow,
   getStageRun,
   launchBlankEditor,
+  launchListWithRunningStage,
   launchSampleEditor,
   launchStageList,
   SAMPLE_NAME,
@@ -11,10 +12,7 @@ import {
 } from '../support/stageScreens';
 
 async function launchEditorOfRunningStage() {
-  const app = await launchStageList();
-  await pressControl(`Start ${SAMPLE_NAME}`);
-  await pressControl('Start now');
-  await openScreen('Stages');
+  const app = await launchListWithRunningStage();
   await pressControl(SAMPLE_NAME);
   return app;
 }

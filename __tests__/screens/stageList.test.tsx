@@ -5,19 +5,12 @@ import { START_TIME } from '../support/device';
 import {
   getStageRun,
   launchBlankEditor,
+  launchListWithRunningStage,
   launchSampleEditor,
   launchStageList,
   SAMPLE_NAME,
   typeCells,
 } from '../support/stageScreens';
-
-async function launchListWithRunningStage() {
-  const app = await launchStageList();
-  await pressControl(`Start ${SAMPLE_NAME}`);
-  await pressControl('Start now');
-  await openScreen('Stages');
-  return app;
-}
 
 async function deleteSampleStage() {
   await pressControl(`More for ${SAMPLE_NAME}`);

@@ -13,6 +13,14 @@ export async function launchStageList(options?: DeviceOptions) {
   return app;
 }
 
+export async function launchListWithRunningStage() {
+  const app = await launchStageList();
+  await pressControl(`Start ${SAMPLE_NAME}`);
+  await pressControl('Start now');
+  await openScreen('Stages');
+  return app;
+}
+
 export async function launchSampleEditor() {
   const app = await launchStageList();
   await pressControl(SAMPLE_NAME);
